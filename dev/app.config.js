@@ -1,0 +1,12 @@
+const { expo } = require('../app.json');
+
+// The native project is generated from the root configuration. This one only serves JavaScript.
+module.exports = {
+  name: expo.name,
+  slug: expo.slug,
+  version: expo.version,
+  scheme: expo.scheme,
+  userInterfaceStyle: expo.userInterfaceStyle,
+  platforms: [...expo.platforms, 'web'],
+  web: { output: 'single' },
+};

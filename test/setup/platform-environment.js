@@ -1,0 +1,3 @@
+const SkiaEnvironment = require('@shopify/react-native-skia/jestEnv');
+
+module.exports = require('./with-host-globals')(SkiaEnvironment);
