@@ -1,0 +1,1 @@
+"""The Paceful plan server."""

@@ -1,0 +1,1 @@
+"""The language model that writes the themes and cues of a plan."""

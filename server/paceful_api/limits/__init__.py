@@ -1,0 +1,1 @@
+"""Rate limits and the daily budget, shared by all replicas through PostgreSQL."""

@@ -1,0 +1,1 @@
+"""POST /plans: the contract, the progression rules and their storage."""
