@@ -1,0 +1,50 @@
+import { computeMedian, pairConsecutive } from './arrays';
+import { measureDisplacementM, measureHaversineM, measurePathM } from './geometry';
+import type { RouteFix } from './types';
+
+const MIN_MOVEMENT_M = 3;
+/** Displacement ÷ path from which a track counts as straight. */
+const MIN_STRAIGHTNESS = 0.9;
+/** The speed of a walker changes little between fixes; position noise changes it far more. */
+const MAX_CLEAN_SPEED_CHANGE = 0.02;
+const MIN_CLEAN_SAMPLE_COUNT = 3;
+
+/**
+ * Returns the path of `fixes` without jitter: a fix counts only once it is farther from the last
+ * counted fix than its own accuracy. A track that never moves that far measures 0.
+ */
+export function measureFilteredPathM(fixes: readonly RouteFix[]): number {
+  const countedFixes = fixes.slice(0, 1);
+  for (const fix of fixes) {
+    const movementM = measureHaversineM(countedFixes.at(-1) ?? fix, fix);
+    if (movementM >= Math.max(MIN_MOVEMENT_M, fix.accuracyM)) countedFixes.push(fix);
+  }
+  return countedFixes.length > 1 ? measurePathM([...countedFixes, ...fixes.slice(-1)]) : 0;
+}
+
+/** Tells whether `fixes`, whose path is `pathM`, lie close to a straight line. */
+export function isStraightTrack(fixes: readonly RouteFix[], pathM: number): boolean {
+  return pathM > 0 && measureDisplacementM(fixes) >= MIN_STRAIGHTNESS * pathM;
+}
+
+/**
+ * Tells whether speed and heading are steady from fix to fix. Both jitter and cut corners make
+ * them vary, so a clean track needs no correction. Medians ignore real corners and stops.
+ */
+export function isCleanTrack(fixes: readonly RouteFix[]): boolean {
+  const segments = pairConsecutive(fixes)
+    .map(([from, to]) => {
+      const lengthM = measureHaversineM(from, to);
+      return { from, to, lengthM, speed: lengthM / (to.timestampMs - from.timestampMs) };
+    })
+    .filter((segment) => segment.lengthM > 0);
+  const pairs = pairConsecutive(segments);
+  if (pairs.length < MIN_CLEAN_SAMPLE_COUNT) return false;
+
+  const speedChange = computeMedian(pairs.map(([a, b]) => Math.abs(b.speed / a.speed - 1)));
+  if (speedChange > MAX_CLEAN_SPEED_CHANGE) return false;
+  const straightness = computeMedian(
+    pairs.map(([a, b]) => measureHaversineM(a.from, b.to) / (a.lengthM + b.lengthM)),
+  );
+  return straightness >= MIN_STRAIGHTNESS;
+}

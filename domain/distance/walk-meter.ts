@@ -1,0 +1,148 @@
+import { FixFilter } from './fix-filter';
+import { measureWalk } from './measure-walk';
+import { measureRecentPace, PACE_WINDOW_MS, type RecentPace, UNKNOWN_PACE } from './recent-pace';
+import { StepTimeline } from './step-timeline';
+import { selectStride, type Stride, type StrideSource } from './stride';
+import type { GpsFix, RouteFix, StepInterval, WalkerProfile, WalkRecord } from './types';
+import { measureWindowM, sampleStrideM } from './window-distance';
+import { replayRecord, sortRecord, type WalkWindow, WindowSplitter } from './window-splitter';
+
+/** The live stride is the median of the latest samples only, which bounds its cost. */
+const MAX_STRIDE_SAMPLE_COUNT = 30;
+
+export interface LiveReading extends RecentPace {
+  /** Never lower than in an earlier reading. */
+  distanceM: number;
+  strideM: number;
+  /** With "height" and no GPS backing, the pace is a rough estimate: compare cadence instead. */
+  strideSource: StrideSource;
+}
+
+export interface RestoreState {
+  /** True to continue the record's last interval and section; false to restore as paused. */
+  isRecording: boolean;
+  /** The distance last displayed, below which no reading will fall. */
+  minDistanceM: number;
+}
+
+/**
+ * Measures a walk while it is recorded. Call the methods in time order; fixes and steps can lag
+ * the clock by some seconds. A new meter is paused until `startInterval`.
+ */
+export class WalkMeter {
+  private readonly filter = new FixFilter();
+  private readonly splitter = new WindowSplitter((window) => this.addWindow(window));
+  private timeline = new StepTimeline();
+  private strideSamplesM: number[] = [];
+  private stride: Stride;
+  private closedDistanceM = 0;
+  private displayedDistanceM = 0;
+  /** The time of the last start or resume; null while paused. */
+  private activeSinceMs: number | null = null;
+  /** The fixes of the current section that can still fall in the pace window. */
+  private recentFixes: RouteFix[] = [];
+
+  constructor(private readonly profile: WalkerProfile) {
+    this.stride = selectStride([], profile);
+  }
+
+  /**
+   * Rebuilds a meter from stored inputs: after a process kill, or after the step history filled
+   * in a past period. The cost is linear in the walk's length.
+   */
+  static restore(record: WalkRecord, profile: WalkerProfile, state: RestoreState): WalkMeter {
+    const meter = new WalkMeter(profile);
+    meter.displayedDistanceM = state.minDistanceM;
+    meter.timeline = new StepTimeline(record.stepIntervals);
+    const sortedRecord = sortRecord(record);
+    const lastInterval = sortedRecord.activeIntervals.at(-1);
+    if (!lastInterval) return meter;
+
+    replayRecord(sortedRecord, meter.splitter);
+    meter.activeSinceMs = lastInterval.startMs;
+    if (lastInterval.isMapOn) meter.filter.enable(lastInterval.startMs);
+    const lastFix = sortedRecord.fixes.at(-1);
+    if (lastFix) meter.filter.continueFrom(lastFix);
+    meter.recentFixes = sortedRecord.fixes.filter(
+      (fix) =>
+        fix.sectionIndex === lastFix?.sectionIndex &&
+        fix.timestampMs >= lastInterval.endMs - PACE_WINDOW_MS,
+    );
+    if (!state.isRecording) meter.endInterval(lastInterval.endMs);
+
+    // The replay measured early windows before the stride was learned; the whole walk is better.
+    const openDistanceM = meter.measureOpenWindowsM(lastInterval.endMs);
+    meter.closedDistanceM = measureWalk(record, profile).distanceM - openDistanceM;
+    return meter;
+  }
+
+  /** Starts an active interval, ending the current one: call it on start, resume, map on and off. */
+  startInterval(timestampMs: number, isMapOn: boolean): void {
+    this.splitter.startInterval(timestampMs);
+    this.activeSinceMs ??= timestampMs;
+    if (isMapOn) this.filter.enable(timestampMs);
+    else this.filter.disable();
+  }
+
+  /** Pauses. Add the steps up to `timestampMs` first. Nothing counts until `startInterval`. */
+  endInterval(timestampMs: number): void {
+    this.splitter.endInterval(timestampMs);
+    this.activeSinceMs = null;
+    this.filter.disable();
+  }
+
+  /** Returns the fix to store and draw, or null if `fix` is rejected. */
+  addFix(fix: GpsFix): RouteFix | null {
+    const routeFix = this.filter.filterFix(fix);
+    if (!routeFix) return null;
+    this.splitter.addFix(routeFix);
+    this.recentFixes = [...this.recentFixes, routeFix].filter(
+      ({ sectionIndex, timestampMs }) =>
+        sectionIndex === routeFix.sectionIndex &&
+        timestampMs >= routeFix.timestampMs - PACE_WINDOW_MS,
+    );
+    return routeFix;
+  }
+
+  /**
+   * Adds the steps since the previous interval; `endMs` must be later than `startMs`. While the
+   * sensor is live, call it every few seconds, with `steps: 0` too. While the phone is locked or
+   * motion access is denied, do not call it. For steps of an earlier period, use `restore`.
+   */
+  addSteps(interval: StepInterval): void {
+    this.timeline.addInterval(interval);
+  }
+
+  /** Returns the live figures at `nowMs`. The meter needs no other timer event. */
+  takeReading(nowMs: number): LiveReading {
+    const distanceM = this.closedDistanceM + this.measureOpenWindowsM(nowMs);
+    this.displayedDistanceM = Math.max(this.displayedDistanceM, distanceM);
+    return {
+      ...this.measurePace(nowMs),
+      distanceM: this.displayedDistanceM,
+      strideM: this.stride.lengthM,
+      strideSource: this.stride.source,
+    };
+  }
+
+  private measurePace(nowMs: number): RecentPace {
+    if (this.activeSinceMs === null) return UNKNOWN_PACE;
+    const range = { startMs: Math.max(this.activeSinceMs, nowMs - PACE_WINDOW_MS), endMs: nowMs };
+    return measureRecentPace(range, this.recentFixes, this.timeline, this.stride);
+  }
+
+  private measureOpenWindowsM(nowMs: number): number {
+    return this.splitter
+      .getOpenWindows(nowMs)
+      .reduce((sumM, window) => sumM + measureWindowM(window, this.timeline, this.stride), 0);
+  }
+
+  private addWindow(window: WalkWindow): void {
+    const sampleM = sampleStrideM(window, this.timeline);
+    if (sampleM !== null) {
+      this.strideSamplesM = [...this.strideSamplesM, sampleM].slice(-MAX_STRIDE_SAMPLE_COUNT);
+      this.stride = selectStride(this.strideSamplesM, this.profile);
+    }
+    this.closedDistanceM += measureWindowM(window, this.timeline, this.stride);
+  }
+}
