@@ -1,0 +1,9 @@
+/** Caches the result of `createValue` for each key. The set of keys must be small. */
+export function memoizeByKey<Key, Value>(createValue: (key: Key) => Value): (key: Key) => Value {
+  const values = new Map<Key, Value>();
+  return (key) => {
+    const value = values.get(key) ?? createValue(key);
+    values.set(key, value);
+    return value;
+  };
+}
