@@ -1,7 +1,23 @@
 import type { Config } from 'tailwindcss';
 
+import { getColorVariableName, PALETTES, RADII, SPACING } from './lib/theme';
+
+const colors = Object.fromEntries(
+  Object.keys(PALETTES.light).map((token) => [
+    token,
+    `rgb(var(${getColorVariableName(token)}) / <alpha-value>)`,
+  ]),
+);
+
+function convertToPixels(lengths: Record<string, number>): Record<string, string> {
+  return Object.fromEntries(Object.entries(lengths).map(([name, length]) => [name, `${length}px`]));
+}
+
 export default {
   content: { relative: true, files: ['./{app,components,contexts}/**/*.tsx', './dev/*/*.tsx'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  theme: {
+    extend: { colors, spacing: convertToPixels(SPACING), borderRadius: convertToPixels(RADII) },
+  },
 } satisfies Config;
