@@ -13,6 +13,11 @@ const VARIANTS = {
   primary: { className: 'bg-primary px-[18px]', color: 'background', weight: 'bold' },
   secondary: { className: 'bg-fill px-[18px]', color: 'text', weight: 'bold' },
   danger: { className: 'bg-fill px-[18px]', color: 'danger', weight: 'bold' },
+  floating: {
+    className: 'border border-border bg-background px-[18px]',
+    color: 'text',
+    weight: 'bold',
+  },
   text: { className: 'px-1', color: 'text', weight: 'semibold' },
 } satisfies Record<string, { className: string; color: ColorToken; weight: TextProps['weight'] }>;
 
@@ -30,7 +35,7 @@ export interface ButtonAction {
 }
 
 interface ButtonProps extends ButtonAction {
-  /** Defaults to `primary`, of which a screen has one. */
+  /** Defaults to `primary`, of which a screen has one. Use `floating` on a map or a tint. */
   variant?: keyof typeof VARIANTS;
   /** `large` is 56 points high and `compact` 44. The default is `large`, or `compact` for `text`. */
   size?: keyof typeof SIZES;

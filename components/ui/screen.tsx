@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
+import { useIsFocused } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { NavigationContext, useIsFocused } from 'expo-router/react-navigation';
+import { NavigationContext } from 'expo-router/react-navigation';
 import { type ReactElement, type ReactNode, type Ref, use } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

@@ -1,0 +1,33 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from './text';
+
+interface TabHeaderProps {
+  title: string;
+  /** A muted line above the title. */
+  eyebrow?: string;
+  /** Chips and compact or icon buttons. They wrap to a second line when the width is too small. */
+  actions?: ReactNode;
+}
+
+/** The large header of a tab or a summary. Pass it as a `Screen`'s `header` or first child. */
+export function TabHeader({ title, eyebrow, actions }: TabHeaderProps): ReactElement {
+  return (
+    <View className="min-h-[54px] flex-row flex-wrap items-center justify-between gap-2">
+      <View className="shrink grow basis-24 self-end">
+        {eyebrow && (
+          <Text variant="caption" color="muted">
+            {eyebrow}
+          </Text>
+        )}
+        <Text variant="title" isHeader>
+          {title}
+        </Text>
+      </View>
+      {actions && (
+        <View className="max-w-full flex-row flex-wrap items-center gap-2">{actions}</View>
+      )}
+    </View>
+  );
+}

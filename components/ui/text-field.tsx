@@ -1,0 +1,96 @@
+import { clsx } from 'clsx';
+import { type ReactElement, type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { useTheme } from '@/contexts/theme-context';
+import { FONT_FAMILIES, TYPOGRAPHY } from '@/lib/theme';
+
+import { FieldError } from './field-error';
+import { Text } from './text';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  /** Shown above the field. It is also the field's name for screen readers. */
+  label: string;
+  /** A suffix inside the field, such as "kg". */
+  unit?: string;
+  /** A muted note below the field. `error` replaces it. */
+  hint?: string;
+  error?: string;
+  className?: string;
+  ref?: Ref<TextInput>;
+}
+
+/** A labelled input. Choose its keypad with `inputMode`: `numeric`, `decimal` or `text`. */
+export function TextField({
+  label,
+  unit,
+  hint,
+  error,
+  className,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const { scheme, colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const idleBorderColor = isFocused ? colors.primary : colors.border;
+
+  return (
+    <View className={clsx('gap-1.5', className)}>
+      <Text variant="small" weight="semibold">
+        {label}
+      </Text>
+      <View
+        className="flex-row items-center rounded-field border-2 bg-surface"
+        style={{ borderColor: error ? colors.danger : idleBorderColor }}
+      >
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint ?? unit}
+          placeholderTextColor={colors.muted}
+          cursorColor={colors.text}
+          keyboardAppearance={scheme}
+          maxFontSizeMultiplier={TYPOGRAPHY.heading.maxScale}
+          textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
+          {...inputProps}
+        />
+        {unit && (
+          <Text color="muted" weight="semibold" className="pr-3.5">
+            {unit}
+          </Text>
+        )}
+      </View>
+      {error && <FieldError message={error} />}
+      {hint && !error && (
+        <Text variant="caption" color="muted">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 52,
+    paddingHorizontal: 14,
+    paddingVertical: 12,
+    fontFamily: FONT_FAMILIES.semibold,
+    fontSize: TYPOGRAPHY.heading.fontSize,
+    // The container's border shows focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 104, fontFamily: FONT_FAMILIES.medium },
+});
