@@ -2,8 +2,8 @@
 
 import asyncio
 import math
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from collections.abc import Awaitable, Callable
+from typing import TypeVar
 
 import structlog
 from sqlalchemy import MetaData
@@ -13,6 +13,9 @@ from sqlalchemy.orm import DeclarativeBase
 
 from paceful_api.errors import ApiError, ErrorCode
 from paceful_api.settings import DatabaseSettings
+
+ResultT = TypeVar("ResultT")
+Operation = Callable[[AsyncConnection], Awaitable[ResultT]]
 
 logger = structlog.get_logger()
 
@@ -49,17 +52,18 @@ class Database:
             pool_size=settings.database_pool_size,
             max_overflow=0,
             pool_timeout=None,
-            pool_pre_ping=True,
             # Closes a connection whose peer has stopped acknowledging packets.
             connect_args={"tcp_user_timeout": math.ceil(self._timeout_seconds * 1000)},
         )
 
-    @asynccontextmanager
-    async def connect(self) -> AsyncIterator[AsyncConnection]:
-        """Check out a connection. A driver error or a timeout raises DatabaseUnavailableError."""
+    async def run_operation(self, operation: Operation[ResultT]) -> ResultT:
+        """Run `operation` on a pooled connection, which is released when it returns.
+
+        A driver error or a timeout raises DatabaseUnavailableError.
+        """
         try:
-            async with asyncio.timeout(self._timeout_seconds), self._engine.connect() as connection:
-                yield connection
+            async with asyncio.timeout(self._timeout_seconds):
+                return await self._run_with_reconnect(operation)
         except TimeoutError as error:
             logger.error("database_timeout", timeout_seconds=self._timeout_seconds)
             raise DatabaseUnavailableError from error
@@ -69,3 +73,18 @@ class Database:
 
     async def aclose(self) -> None:
         await self._engine.dispose()
+
+    async def _run_with_reconnect(self, operation: Operation[ResultT]) -> ResultT:
+        """Retry once after a disconnect, which also makes SQLAlchemy replace the whole pool.
+
+        pool_pre_ping would add a round trip to every operation. If the disconnect follows a
+        commit, the retry repeats an idempotent upsert or counts one request twice.
+        """
+        try:
+            async with self._engine.connect() as connection:
+                return await operation(connection)
+        except DBAPIError as error:
+            if not error.connection_invalidated:
+                raise
+        async with self._engine.connect() as connection:
+            return await operation(connection)

@@ -5,6 +5,7 @@ from typing import Annotated, Literal
 from fastapi import APIRouter, Depends, Request
 from pydantic import BaseModel
 from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from paceful_api.database import Base, Database
 from paceful_api.errors import ErrorCode, describe_errors
@@ -21,6 +22,11 @@ async def get_database(request: Request) -> Database:
     return database
 
 
+async def check_schema(connection: AsyncConnection) -> None:
+    for table in Base.metadata.sorted_tables:
+        await connection.execute(select(table).limit(0))
+
+
 @router.get("/health")
 async def get_health() -> StatusResponse:
     """Succeeds while the process is serving requests."""
@@ -30,7 +36,5 @@ async def get_health() -> StatusResponse:
 @router.get("/ready", responses=describe_errors(ErrorCode.DATABASE_UNAVAILABLE))
 async def get_readiness(database: Annotated[Database, Depends(get_database)]) -> StatusResponse:
     """Succeeds while the database is reachable and has every table and column of the models."""
-    async with database.connect() as connection:
-        for table in Base.metadata.sorted_tables:
-            await connection.execute(select(table).limit(0))
+    await database.run_operation(check_schema)
     return StatusResponse(status="ok")

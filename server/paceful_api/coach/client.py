@@ -1,5 +1,6 @@
 """A CoachModel for any provider of the OpenAI-compatible chat completions protocol."""
 
+import httpx
 import openai
 from openai.types.shared_params import ResponseFormatJSONSchema
 from pydantic import BaseModel, Field, ValidationError
@@ -23,6 +24,8 @@ RESPONSE_FORMAT: ResponseFormatJSONSchema = {
         "schema": WeekWording.model_json_schema(),
     },
 }
+# httpx's cost per request grows with the idle connection count, which the SDK allows to reach 100.
+CONNECTION_LIMITS = httpx.Limits(max_connections=1000, max_keepalive_connections=10)
 # The SDK would fill these from OPENAI_ORG_ID and OPENAI_PROJECT_ID, whichever the provider is.
 OMITTED_HEADERS = {"OpenAI-Organization": openai.omit, "OpenAI-Project": openai.omit}
 
@@ -46,14 +49,14 @@ class Completion(BaseModel):
 class ChatCompletionsCoach:
     def __init__(self, settings: CoachSettings) -> None:
         self._settings = settings
-        client = openai.AsyncOpenAI(
+        self._client = openai.AsyncOpenAI(
             base_url=str(settings.coach_base_url),
             api_key=settings.coach_api_key.get_secret_value(),
             max_retries=0,
+            http_client=openai.DefaultAsyncHttpxClient(limits=CONNECTION_LIMITS),
         )
-        self._client = client
         # The SDK imports its resources on first access, which would block the first request.
-        self._completions = client.chat.completions.with_raw_response
+        self._completions = self._client.chat.completions.with_raw_response
 
     async def write_wording(self, brief: CoachBrief) -> WeekWording:
         choice = await self._request_choice(brief)

@@ -6,24 +6,14 @@ from typing import Annotated, Self
 
 from pydantic import AfterValidator, BaseModel, ConfigDict, Field, model_validator
 
+from paceful_api.coach.banned_words import MEDICAL_WORDS, NUMBER_AND_UNIT_WORDS
 from paceful_api.plans.progression import DAY_COUNT
 
 MAX_THEME_LENGTH = 40
 MAX_CUE_LENGTH = 140
 
-# Includes the typographic apostrophe, the en dash and the em dash.
-ALLOWED_PUNCTUATION = frozenset(" .,!?;:'-\u2019\u2013\u2014")
-# "one" and "second" are omitted: in "one foot" and "second wind" they are not quantities.
-NUMBER_OR_UNIT_PATTERN = re.compile(
-    r"\b(zero|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve"
-    r"|(thir|four|fif|six|seven|eigh|nine)teen|(twen|thir|for|fif|six|seven|eigh|nine)ty"
-    r"|hundreds?|thousands?|seconds|min(ute)?s?|hours?|km|miles?|(kilo)?met(er|re)s?"
-    r"|kcal|calories?|kg|kilo(gram)?s?|lbs?|pounds|percent|bpm|mph)\b"
-)
-MEDICAL_TERM_PATTERN = re.compile(
-    r"\b(cur(e[sd]?|ing)|heal(s|ed|ing)?|diseases?|diabet\w+|cancer|arthritis|depression"
-    r"|cholesterol|blood|insulin|metabol\w+|immun\w+|inflammat\w+|detox\w*|medic\w+|fat)\b"
-)
+# A run of anything but spaces and sentence punctuation, typographic apostrophe and dashes included.
+WORD_PATTERN = re.compile(r"[^ .,!?;:'\u2019\u2013\u2014-]+")
 
 
 def create_comparison_key(theme: str) -> str:
@@ -36,15 +26,14 @@ def normalize_spacing(text: str) -> str:
 
 
 def check_text(text: str, max_length: int) -> str:
-    characters = set(text) - ALLOWED_PUNCTUATION
-    if not characters or len(text) > max_length:
+    words = WORD_PATTERN.findall(text.lower())
+    if not words or len(text) > max_length:
         raise ValueError(f"must contain words and at most {max_length} characters")
-    if not "".join(characters).isalpha():
+    if not "".join(words).isalpha():
         raise ValueError("must contain only letters and sentence punctuation")
-    lowercase_text = text.lower()
-    if NUMBER_OR_UNIT_PATTERN.search(lowercase_text):
+    if not NUMBER_AND_UNIT_WORDS.isdisjoint(words):
         raise ValueError("must not contain a number or a unit")
-    if MEDICAL_TERM_PATTERN.search(lowercase_text):
+    if not MEDICAL_WORDS.isdisjoint(words):
         raise ValueError("must not contain a medical term")
     return text
 

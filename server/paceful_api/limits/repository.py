@@ -37,11 +37,14 @@ class QuotaExceededError(Exception):
 
 IS_EXPIRED = RateLimitCounter.expires_at <= func.now()
 
+# Every request updates the daily budget's row. The statement's commit is asynchronous, so that the
+# row is not locked during the WAL flush; a database crash loses under a second of counts.
 INCREMENT_COUNTERS = text("""
     INSERT INTO rate_limit_counters AS counter (key, request_count, request_limit, expires_at)
     SELECT quota.key, 1, quota.request_limit, now() + quota.duration
     FROM unnest(CAST(:keys AS text[]), CAST(:limits AS integer[]), CAST(:windows AS interval[]))
         AS quota (key, request_limit, duration)
+    CROSS JOIN set_config('synchronous_commit', 'off', true)
     ON CONFLICT (key) DO UPDATE SET
         request_limit = excluded.request_limit,
         request_count = CASE
@@ -66,21 +69,22 @@ class CounterRepository:
             "limits": [quota.limit for quota in quotas],
             "windows": [quota.window for quota in quotas],
         }
-        async with self._database.connect() as connection:
+
+        async def increment_counters(connection: AsyncConnection) -> None:
             try:
                 await connection.execute(INCREMENT_COUNTERS, parameters)
             except IntegrityError as error:
                 raise QuotaExceededError(await get_reset_delays(connection, quotas)) from error
+
+        await self._database.run_operation(increment_counters)
 
     async def delete_expired(self) -> None:
         # Skipping locked rows prevents a deadlock with consume_quotas or another replica.
         expired_keys = (
             select(RateLimitCounter.key).where(IS_EXPIRED).with_for_update(skip_locked=True)
         )
-        async with self._database.connect() as connection:
-            await connection.execute(
-                delete(RateLimitCounter).where(RateLimitCounter.key.in_(expired_keys))
-            )
+        statement = delete(RateLimitCounter).where(RateLimitCounter.key.in_(expired_keys))
+        await self._database.run_operation(lambda connection: connection.execute(statement))
 
 
 async def get_reset_delays(

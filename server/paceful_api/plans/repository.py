@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import SmallInteger, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlalchemy.orm import Mapped, mapped_column
 
 from paceful_api.database import Base, Database
@@ -50,22 +51,31 @@ class ProgressionRepository:
 
         No lock is needed: requests for one week read the same row, which none of them writes.
         """
-        async with self._database.connect() as connection:
-            previous = None
-            if week_index > 1:
-                result = await connection.execute(
-                    SELECT_WEEK, {"install_id": install_id, "week_index": week_index - 1}
-                )
-                if row := result.one_or_none():
-                    previous = Progression(row.level, row.progression_index)
+
+        async def derive_and_upsert(connection: AsyncConnection) -> Progression:
+            previous = await select_week(connection, install_id, week_index - 1)
             progression = derive_from_previous(previous)
-            await connection.execute(
-                UPSERT_WEEK,
-                {
-                    "install_id": install_id,
-                    "week_index": week_index,
-                    "level": progression.level,
-                    "progression_index": progression.index,
-                },
-            )
-        return progression
+            await upsert_week(connection, install_id, week_index, progression)
+            return progression
+
+        return await self._database.run_operation(derive_and_upsert)
+
+
+async def select_week(
+    connection: AsyncConnection, install_id: UUID, week_index: int
+) -> Progression | None:
+    parameters = {"install_id": install_id, "week_index": week_index}
+    row = (await connection.execute(SELECT_WEEK, parameters)).one_or_none()
+    return None if row is None else Progression(row.level, row.progression_index)
+
+
+async def upsert_week(
+    connection: AsyncConnection, install_id: UUID, week_index: int, progression: Progression
+) -> None:
+    parameters = {
+        "install_id": install_id,
+        "week_index": week_index,
+        "level": progression.level,
+        "progression_index": progression.index,
+    }
+    await connection.execute(UPSERT_WEEK, parameters)
