@@ -7,12 +7,15 @@ export function computeSum(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
 
-/** Returns the median of `values`, which must not be empty. */
-export function computeMedian(values: readonly number[]): number {
+/** Returns the linearly interpolated quantile of `values` at `rank` (0 to 1), or 0 if empty. */
+export function computeQuantile(values: readonly number[], rank: number): number {
   const sorted = [...values].sort((a, b) => a - b);
-  const middle = sorted.slice(
-    Math.floor((sorted.length - 1) / 2),
-    Math.floor(sorted.length / 2) + 1,
-  );
-  return computeSum(middle) / middle.length;
+  const position = (sorted.length - 1) * rank;
+  const lower = sorted[Math.floor(position)] ?? 0;
+  const upper = sorted[Math.ceil(position)] ?? 0;
+  return lower + (upper - lower) * (position % 1);
+}
+
+export function computeMedian(values: readonly number[]): number {
+  return computeQuantile(values, 0.5);
 }

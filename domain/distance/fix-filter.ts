@@ -4,7 +4,7 @@ import type { GpsFix, RouteFix } from './types';
 export const MAX_ACCURACY_M = 30;
 export const MAX_SPEED_MPS = 12;
 /** The time without an accepted fix after which the signal counts as lost. */
-export const SIGNAL_LOSS_MS = 30_000;
+const SIGNAL_LOSS_MS = 30_000;
 /** After this many consecutive jumps, the last accepted fix is taken to be the faulty one. */
 const MAX_CONSECUTIVE_JUMPS = 3;
 

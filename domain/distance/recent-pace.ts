@@ -1,7 +1,9 @@
+import type { TimeRange } from '../time';
 import { measureDisplacementM } from './geometry';
 import type { StepTimeline } from './step-timeline';
 import type { Stride } from './stride';
-import type { RouteFix, TimeRange } from './types';
+import { measureSustainedShare } from './track-shape';
+import type { RouteFix } from './types';
 import { measureWindowM, MIN_TRAVEL_SPEED_MPS } from './window-distance';
 import { createGpsWindow } from './window-splitter';
 
@@ -43,7 +45,7 @@ export function measureRecentPace(
   const fixes = sectionFixes.filter((fix) => fix.timestampMs >= range.startMs);
   const window = createGpsWindow(fixes);
   const gpsMs = window ? window.endMs - window.startMs : 0;
-  const gpsM = window ? measureWindowM(window, timeline, stride) : 0;
+  const gpsM = window ? measureWindowM(window, timeline, stride, measureSustainedShare(fixes)) : 0;
   const covered = window ? timeline.countSteps(window) : { steps: 0, knownMs: 0 };
   const measuredMs = gpsMs + total.knownMs - covered.knownMs;
   if (measuredMs < MIN_MEASURED_MS) return { ...UNKNOWN_PACE, cadenceSpm };

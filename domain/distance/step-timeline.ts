@@ -1,4 +1,5 @@
-import type { StepInterval, TimeRange } from './types';
+import type { TimeRange } from '../time';
+import type { StepInterval } from './types';
 
 /** With less coverage than this, extrapolating the known steps to the whole range is a guess. */
 const MIN_COVERAGE = 0.8;

@@ -1,4 +1,4 @@
-import { computeMedian, pairConsecutive } from './arrays';
+import { computeMedian, computeQuantile, computeSum, pairConsecutive } from './arrays';
 import { measureDisplacementM, measureHaversineM, measurePathM } from './geometry';
 import type { RouteFix } from './types';
 
@@ -8,6 +8,9 @@ const MIN_STRAIGHTNESS = 0.9;
 /** The speed of a walker changes little between fixes; position noise changes it far more. */
 const MAX_CLEAN_SPEED_CHANGE = 0.02;
 const MIN_CLEAN_SAMPLE_COUNT = 3;
+/** A speed over this span is longer than fix-to-fix jitter and shorter than a drift burst. */
+const SPEED_SPAN_MS = 5000;
+const UPPER_QUARTILE = 0.75;
 
 /**
  * Returns the path of `fixes` without jitter: a fix counts only once it is farther from the last
@@ -47,4 +50,18 @@ export function isCleanTrack(fixes: readonly RouteFix[]): boolean {
     pairs.map(([a, b]) => measureHaversineM(a.from, b.to) / (a.lengthM + b.lengthM)),
   );
   return straightness >= MIN_STRAIGHTNESS;
+}
+
+/**
+ * Returns the share of the path (0 to 1) that remains when speeds are capped at their upper
+ * quartile. A walker holds a pace or stops, so a brief burst above it is the position drifting.
+ */
+export function measureSustainedShare(fixes: readonly RouteFix[]): number {
+  const speeds = fixes.flatMap((from) => {
+    const to = fixes.find((fix) => fix.timestampMs - from.timestampMs >= SPEED_SPAN_MS);
+    return to ? measureHaversineM(from, to) / (to.timestampMs - from.timestampMs) : [];
+  });
+  const maxSpeed = computeQuantile(speeds, UPPER_QUARTILE);
+  if (maxSpeed === 0) return 1;
+  return computeSum(speeds.map((speed) => Math.min(speed, maxSpeed))) / computeSum(speeds);
 }

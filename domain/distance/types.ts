@@ -1,3 +1,5 @@
+import type { TimeRange } from '../time';
+
 export interface Coordinate {
   latitude: number;
   longitude: number;
@@ -15,12 +17,10 @@ export interface RouteFix extends GpsFix {
   sectionIndex: number;
 }
 
-export interface TimeRange {
-  startMs: number;
-  endMs: number;
-}
-
-/** A period of recording. Start, resume, map on and map off each begin a new interval. */
+/**
+ * A period of recording. Start, resume, map on and map off each begin a new interval; saving
+ * progress extends the current one. Intervals do not overlap.
+ */
 export interface ActiveInterval extends TimeRange {
   isMapOn: boolean;
 }

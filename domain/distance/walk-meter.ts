@@ -91,7 +91,10 @@ export class WalkMeter {
     this.filter.disable();
   }
 
-  /** Returns the fix to store and draw, or null if `fix` is rejected. */
+  /**
+   * Returns the fix to store and draw, or null if `fix` is rejected. The meter has no clock: the
+   * caller drops a fix dated in the future, which would make later ones out of order.
+   */
   addFix(fix: GpsFix): RouteFix | null {
     const routeFix = this.filter.filterFix(fix);
     if (!routeFix) return null;

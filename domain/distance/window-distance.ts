@@ -3,7 +3,7 @@ import type { StepTimeline } from './step-timeline';
 import type { Stride } from './stride';
 import { isCleanTrack, isStraightTrack, measureFilteredPathM } from './track-shape';
 import type { RouteFix } from './types';
-import { WINDOW_MS, type WalkWindow } from './window-splitter';
+import { type WalkWindow, WINDOW_MS } from './window-splitter';
 
 /** GPS drift at a standstill is slower than this; sustained travel is faster. */
 export const MIN_TRAVEL_SPEED_MPS = 0.5;
@@ -11,26 +11,35 @@ export const MIN_TRAVEL_SPEED_MPS = 0.5;
 const MIN_GAIT_STEPS = 20;
 /** A straight window keeps its GPS path within these multiples of steps × stride. */
 const STRAIGHT_RATIO = { min: 0.5, max: 1.4 };
-/** Any other window is clamped to these multiples. Sensors miss steps but rarely add them. */
+/** Any other window is clamped to these multiples. A step counter tends to miss steps. */
 const WINDING_RATIO = { min: 1, max: 1.25 };
 /** A sample outside this range comes from a vehicle or a sensor fault, not from a human step. */
 const PLAUSIBLE_STRIDE_M = { min: 0.25, max: 2.5 };
 
-/** Returns the distance travelled in `window`. These are all the rules, in order of precedence. */
-export function measureWindowM(window: WalkWindow, timeline: StepTimeline, stride: Stride): number {
+/**
+ * Returns the distance travelled in `window`. These are all the rules, in order of precedence.
+ * `pathShare` scales a noisy GPS path before it is checked against the steps.
+ */
+export function measureWindowM(
+  window: WalkWindow,
+  timeline: StepTimeline,
+  stride: Stride,
+  pathShare = 1,
+): number {
   const { fixes } = window;
   if (fixes.length === 0) return timeline.countSteps(window).steps * stride.lengthM;
 
-  const pathM = measureFilteredPathM(fixes);
-  if (pathM > 0 && isCleanTrack(fixes)) return measurePathM(fixes);
+  const filteredPathM = measureFilteredPathM(fixes);
+  if (filteredPathM > 0 && isCleanTrack(fixes)) return measurePathM(fixes);
 
+  const pathM = filteredPathM * pathShare;
   const steps = timeline.estimateSteps(window);
   if (steps === null) return pathM;
 
   const stepDistanceM = steps * stride.lengthM;
   const ratio = pathM / stepDistanceM;
   const isPlausible = ratio >= STRAIGHT_RATIO.min && ratio <= STRAIGHT_RATIO.max;
-  if (isPlausible && isStraightTrack(fixes, pathM)) return pathM;
+  if (isPlausible && isStraightTrack(fixes, filteredPathM)) return pathM;
 
   const hasGait = steps >= MIN_GAIT_STEPS;
   const maxM = hasGait && !stride.hasUpperBound ? Infinity : WINDING_RATIO.max * stepDistanceM;

@@ -1,4 +1,5 @@
-import type { RouteFix, TimeRange, WalkRecord } from './types';
+import type { TimeRange } from '../time';
+import type { RouteFix, WalkRecord } from './types';
 
 /**
  * A minute of walking is about 80 m, which is long compared with the GPS error at its two ends.
@@ -50,8 +51,10 @@ export class WindowSplitter {
   getOpenWindows(nowMs: number): WalkWindow[] {
     if (this.gapStartMs === null) return [];
     const gpsWindow = createGpsWindow(this.openFixes);
-    const gap = nowMs > this.gapStartMs && { startMs: this.gapStartMs, endMs: nowMs, fixes: [] };
-    return [...(gpsWindow ? [gpsWindow] : []), ...(gap ? [gap] : [])];
+    const windows = gpsWindow ? [gpsWindow] : [];
+    if (nowMs > this.gapStartMs)
+      windows.push({ startMs: this.gapStartMs, endMs: nowMs, fixes: [] });
+    return windows;
   }
 
   /**
@@ -88,12 +91,12 @@ export function replayRecord(sortedRecord: WalkRecord, splitter: WindowSplitter)
   let fixIndex = 0;
   for (const interval of activeIntervals) {
     splitter.startInterval(interval.startMs);
-    for (let fix = fixes[fixIndex]; fix && fix.timestampMs <= interval.endMs;) {
+    for (; fixIndex < fixes.length; fixIndex += 1) {
+      const fix = fixes[fixIndex] as RouteFix;
+      if (fix.timestampMs > interval.endMs) break;
       const isDuplicate = fix.timestampMs === fixes[fixIndex - 1]?.timestampMs;
       const isRecorded = interval.isMapOn && fix.timestampMs >= interval.startMs;
       if (isRecorded && !isDuplicate) splitter.addFix(fix);
-      fixIndex += 1;
-      fix = fixes[fixIndex];
     }
     if (interval !== activeIntervals.at(-1)) splitter.endInterval(interval.endMs);
   }
