@@ -5,12 +5,12 @@ import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-n
 import { useTheme } from '@/contexts/theme-context';
 import { RADII } from '@/lib/theme';
 
-const PULSE_ANIMATION: CSSAnimationProperties = {
+const PULSE_ANIMATION = {
   animationName: { from: { opacity: 1 }, to: { opacity: 0.5 } },
   animationDuration: 800,
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',
-};
+} satisfies CSSAnimationProperties;
 
 interface SkeletonProps {
   /** In points. */
