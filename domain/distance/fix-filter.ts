@@ -29,7 +29,8 @@ export class FixFilter {
   /** Continues a stored route whose last accepted fix is `lastFix`. Call it after `enable`. */
   continueFrom(lastFix: RouteFix): void {
     this.lastFix = lastFix;
-    this.isSectionOpen = this.enabledSinceMs !== null && lastFix.timestampMs >= this.enabledSinceMs;
+    // A fix at the exact start time can belong to the previous interval, so it is never joined.
+    this.isSectionOpen = this.enabledSinceMs !== null && lastFix.timestampMs > this.enabledSinceMs;
   }
 
   /** Returns `fix` with its section index, or null if it is rejected. */

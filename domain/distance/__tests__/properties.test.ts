@@ -87,6 +87,8 @@ test('a restored meter reads the distance of the stored walk', () => {
 
 test('a restored meter accepts the same fixes as one that was never restored', () => {
   assertForRandomWalks((walk) => {
+    // The record cannot tell to which interval a fix at the exact start time belongs.
+    fc.pre(walk.record.fixes.at(-1)?.timestampMs !== walk.record.activeIntervals.at(-1)!.startMs);
     const originalMeter = walk.meter;
     const lastFix = walk.record.fixes.at(-1) ?? { latitude: 0, longitude: 0 };
     const fix = { ...lastFix, timestampMs: walk.nowMs + 1000, accuracyM: 5 };

@@ -82,6 +82,13 @@ describe('restore', () => {
     expect(walk.takeReading().distanceM).toBeCloseTo(500);
   });
 
+  test('does not join a new interval to a fix at the end of the previous one', () => {
+    const walk = new SyntheticWalk().travel({ durationSec: 20 });
+    walk.pause().startInterval(true).restore().travel({ durationSec: 20 });
+
+    expect(walk.listSectionIndexes()).toEqual([0, 1]);
+  });
+
   test('keeps the pace', () => {
     const walk = new SyntheticWalk().travel({ durationSec: 200, hasLiveSteps: false });
 
