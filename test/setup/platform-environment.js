@@ -1,3 +1,3 @@
-const SkiaEnvironment = require('@shopify/react-native-skia/jestEnv');
+const SkiaEnvironment = require('@shopify/react-native-skia/jestEnv').default;
 
 module.exports = require('./with-host-globals')(SkiaEnvironment);

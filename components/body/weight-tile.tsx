@@ -1,0 +1,3 @@
+export function WeightTile(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PlanSessionCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WaterReminderCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SegmentResultsCard(_props: { walkId: string }): null {
+  return null;
+}

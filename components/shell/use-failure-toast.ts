@@ -1,0 +1,16 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { useRuntime } from '@/contexts/runtime-context';
+import { useToast } from '@/contexts/toast-context';
+
+/** Shows each failed operation until the user retries or dismisses it. */
+export function useFailureToast(): void {
+  const failure = useStore(useRuntime().failures.store, (state) => state.failure);
+  const { showToast } = useToast();
+  useEffect(() => {
+    if (!failure) return;
+    const action = { label: 'Try again', onPress: failure.retry };
+    showToast({ message: failure.message, action, isPersistent: true });
+  }, [failure, showToast]);
+}

@@ -1,0 +1,3 @@
+export function ActiveWalkBar(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StartWalkTile(): null {
+  return null;
+}

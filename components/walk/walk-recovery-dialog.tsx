@@ -1,0 +1,3 @@
+export function WalkRecoveryDialog(): null {
+  return null;
+}

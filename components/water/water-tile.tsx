@@ -1,0 +1,3 @@
+export function WaterTile(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WidgetSettingsSection(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FakeAdBanner(): null {
+  return null;
+}

@@ -1,0 +1,32 @@
+import {
+  type DefaultError,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { getTableName, type Table } from 'drizzle-orm';
+
+import { useRuntime } from '@/contexts/runtime-context';
+import type { Session } from '@/lib/database/database';
+
+interface DatabaseQueryOptions<Data, Selection> extends Pick<
+  UseQueryOptions<Data, DefaultError, Selection>,
+  'queryKey' | 'enabled' | 'select' | 'placeholderData'
+> {
+  /** Every table that `read` reads. A commit that writes one of them repeats the query. */
+  tables: readonly Table[];
+  read(session: Session): Promise<Data>;
+}
+
+export function useDatabaseQuery<Data, Selection = Data>({
+  tables,
+  read,
+  ...options
+}: DatabaseQueryOptions<Data, Selection>): UseQueryResult<Selection> {
+  const { database } = useRuntime();
+  return useQuery({
+    ...options,
+    queryFn: () => database.read(read),
+    meta: { tableNames: tables.map(getTableName) },
+  });
+}

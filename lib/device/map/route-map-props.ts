@@ -1,0 +1,3 @@
+export interface RouteMapProps {
+  sections: { latitude: number; longitude: number }[][];
+}

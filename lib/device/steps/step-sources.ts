@@ -1,0 +1,36 @@
+import type { PermissionState } from '@/domain/profile';
+import type { DateKey, TimeRange } from '@/domain/time';
+
+import type { Unsubscribe } from '../../emitter';
+
+export interface StepBucket extends TimeRange {
+  steps: number;
+}
+
+export interface StepSource {
+  getPermission(): Promise<PermissionState>;
+  requestPermission(): Promise<PermissionState>;
+  /**
+   * Splits `range` into buckets of `bucketMs` from its start; the last may be shorter. Buckets
+   * without steps may be omitted. Rejects when the history cannot be read.
+   */
+  getStepHistory(range: TimeRange, bucketMs: number): Promise<StepBucket[]>;
+}
+
+/** The phone's own motion sensor and its history. */
+export interface StepSensor extends StepSource {
+  /** The number of days that the history retains. */
+  readonly historyDayCount: number;
+  /**
+   * Calls `listener` with the steps taken since its previous call. Call it only with permission.
+   * Events stop in the background, and the first one afterwards may include the missed steps.
+   */
+  watchSteps(listener: (stepCount: number) => void): Unsubscribe;
+}
+
+/** HealthKit or Health Connect, which merge the steps of the phone and a paired watch. */
+export interface HealthStore extends StepSource {
+  getDaySteps(day: TimeRange & { date: DateKey }): Promise<number>;
+  /** Opens the place where the user can change Paceful's access. */
+  openSettings(): Promise<void>;
+}

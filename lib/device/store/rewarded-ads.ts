@@ -1,0 +1,3 @@
+export interface RewardedAds {
+  load(): Promise<void>;
+}

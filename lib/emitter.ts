@@ -1,0 +1,21 @@
+export type Unsubscribe = () => void;
+
+/** A typed event with any number of listeners. */
+export class Emitter<Event = void> {
+  private readonly listeners = new Set<(event: Event) => void>();
+
+  get listenerCount(): number {
+    return this.listeners.size;
+  }
+
+  subscribe(listener: (event: Event) => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => {
+      this.listeners.delete(listener);
+    };
+  }
+
+  emit(event: Event): void {
+    for (const listener of [...this.listeners]) listener(event);
+  }
+}

@@ -1,0 +1,9 @@
+import type { LongLivedService, RuntimeCore } from '../runtime/core';
+
+export class PlanCreator implements LongLivedService {
+  constructor(private readonly core: RuntimeCore) {}
+
+  async start(): Promise<void> {}
+
+  async stop(): Promise<void> {}
+}

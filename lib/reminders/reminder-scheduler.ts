@@ -1,0 +1,9 @@
+import type { LongLivedService, RuntimeCore } from '../runtime/core';
+
+export class ReminderScheduler implements LongLivedService {
+  constructor(private readonly core: RuntimeCore) {}
+
+  async start(): Promise<void> {}
+
+  async stop(): Promise<void> {}
+}

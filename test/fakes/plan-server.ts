@@ -1,0 +1,3 @@
+export class FakePlanServer {
+  fetch = async () => new Response(null, { status: 500 });
+}
