@@ -1,0 +1,8 @@
+import type { DateKey } from '../time';
+
+export interface WaterEntry {
+  id: string;
+  atMs: number;
+  date: DateKey;
+  ml: number;
+}
