@@ -1,0 +1,56 @@
+import { between, desc, eq, lte, min, or } from 'drizzle-orm';
+
+import type { DatedWeight, WeightEntry } from '@/domain/body/weight-entry';
+import type { DateKey } from '@/domain/time';
+
+import type { Session } from '../database';
+import { weightEntries } from '../schema/weight';
+
+/** Inserts `entry`, replacing the rows that have its id or its date. */
+export async function replaceWeightEntry(session: Session, entry: WeightEntry): Promise<void> {
+  await session
+    .delete(weightEntries)
+    .where(or(eq(weightEntries.id, entry.id), eq(weightEntries.date, entry.date)));
+  await session.insert(weightEntries).values(entry);
+}
+
+export async function deleteWeightEntry(session: Session, id: string): Promise<void> {
+  await session.delete(weightEntries).where(eq(weightEntries.id, id));
+}
+
+/** Lists at most `limit` entries, newest first. */
+export function listLatestWeightEntries(session: Session, limit: number): Promise<WeightEntry[]> {
+  return session.select().from(weightEntries).orderBy(desc(weightEntries.date)).limit(limit);
+}
+
+/** Lists the weights from `firstDate` to `lastDate` inclusive, oldest first. */
+export function listWeights(
+  session: Session,
+  firstDate: DateKey,
+  lastDate: DateKey,
+): Promise<DatedWeight[]> {
+  return session
+    .select({ date: weightEntries.date, kg: weightEntries.kg })
+    .from(weightEntries)
+    .where(between(weightEntries.date, firstDate, lastDate))
+    .orderBy(weightEntries.date);
+}
+
+/** Returns the newest entry that is dated `date` or earlier. */
+export async function findWeightEntryAsOf(
+  session: Session,
+  date: DateKey,
+): Promise<WeightEntry | null> {
+  const [entry] = await session
+    .select()
+    .from(weightEntries)
+    .where(lte(weightEntries.date, date))
+    .orderBy(desc(weightEntries.date))
+    .limit(1);
+  return entry ?? null;
+}
+
+export async function findFirstWeightDate(session: Session): Promise<DateKey | null> {
+  const [row] = await session.select({ date: min(weightEntries.date) }).from(weightEntries);
+  return row?.date ?? null;
+}
