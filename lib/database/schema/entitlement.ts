@@ -1,10 +1,22 @@
-import { integer, sqliteTable } from 'drizzle-orm/sqlite-core';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-/** One row. Erasing, backing up and restoring all leave it alone. */
+// Erasing, backing up and restoring all leave the tables of this file alone.
+
+/** At most one row: the end of the subscription, as the store last reported it. */
 export const entitlements = sqliteTable('entitlements', {
   id: integer().primaryKey(),
-  premium: integer({ mode: 'boolean' }).notNull(),
   premiumExpiresAtMs: integer(),
-  planCredits: integer().notNull(),
-  adsEnabled: integer({ mode: 'boolean' }).notNull(),
 });
+
+/** One row per credit ever granted. A spent row stays, so that its id cannot grant again. */
+export const planCredits = sqliteTable(
+  'plan_credits',
+  {
+    /** The store's transaction id for a purchase, a random id for a video. */
+    id: text().primaryKey(),
+    source: text({ enum: ['video', 'purchase'] }).notNull(),
+    grantedAtMs: integer().notNull(),
+    spentAtMs: integer(),
+  },
+  (table) => [index('plan_credits_spent_granted').on(table.spentAtMs, table.grantedAtMs)],
+);

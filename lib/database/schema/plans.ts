@@ -1,5 +1,14 @@
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
+import {
+  PLAN_DAY_STATUSES,
+  PLAN_GOALS,
+  PLAN_STATUSES,
+  type PlanLevel,
+  SEGMENT_KINDS,
+  UNLOCK_SOURCES,
+} from '@/domain/plans/plan';
+
 /** One row, holding the random id that identifies this install to the plan server. */
 export const installations = sqliteTable('installations', {
   id: text().primaryKey(),
@@ -10,11 +19,13 @@ export const plans = sqliteTable(
   {
     id: text().primaryKey(),
     createdAtMs: integer().notNull(),
-    goal: text({ enum: ['weight_loss', 'fitness', 'maintenance'] }).notNull(),
-    level: integer().notNull(),
+    goal: text({ enum: PLAN_GOALS }).notNull(),
+    level: integer().$type<PlanLevel>().notNull(),
     weekIndex: integer().notNull(),
-    unlockedBy: text({ enum: ['free', 'video', 'purchase', 'premium'] }).notNull(),
-    status: text({ enum: ['active', 'completed', 'archived'] }).notNull(),
+    unlockedBy: text({ enum: UNLOCK_SOURCES }).notNull(),
+    status: text({ enum: PLAN_STATUSES }).notNull(),
+    previousDoneDayCount: integer(),
+    completionCelebrated: integer({ mode: 'boolean' }).notNull().default(false),
   },
   (table) => [uniqueIndex('plans_week_index').on(table.weekIndex)],
 );
@@ -28,8 +39,8 @@ export const planDays = sqliteTable(
       .references(() => plans.id, { onDelete: 'cascade' }),
     dayNumber: integer().notNull(),
     theme: text().notNull(),
-    status: text({ enum: ['pending', 'done', 'skipped'] }).notNull(),
-    /** The latest finished session. `walks.planDayId` holds the foreign key of this link. */
+    status: text({ enum: PLAN_DAY_STATUSES }).notNull(),
+    /** The session that set `status`. `walks.planDayId` holds the foreign key of this link. */
     walkId: text(),
   },
   (table) => [uniqueIndex('plan_days_plan_day').on(table.planId, table.dayNumber)],
@@ -42,7 +53,7 @@ export const segments = sqliteTable(
     planDayId: text()
       .notNull()
       .references(() => planDays.id, { onDelete: 'cascade' }),
-    kind: text({ enum: ['warmup', 'main', 'cooldown'] }).notNull(),
+    kind: text({ enum: SEGMENT_KINDS }).notNull(),
     order: integer().notNull(),
     durationSec: integer().notNull(),
     targetPaceSecPerKm: integer().notNull(),

@@ -1,0 +1,21 @@
+import type { PlanGoal, PlanLevel, SegmentKind } from './plan';
+
+export const SEGMENT_LABELS: Record<SegmentKind, string> = {
+  warmup: 'Warm-up',
+  main: 'Main set',
+  cooldown: 'Cool-down',
+};
+
+export const GOAL_LABELS: Record<PlanGoal, string> = {
+  weight_loss: 'Weight loss',
+  fitness: 'Fitness',
+  maintenance: 'Maintenance',
+};
+
+export const LEVEL_LABELS: Record<PlanLevel, string> = {
+  1: 'Just starting',
+  2: 'Occasional walker',
+  3: 'Regular walker',
+  4: 'Active walker',
+  5: 'Very active',
+};

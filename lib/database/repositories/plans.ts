@@ -1,0 +1,58 @@
+import { desc, eq, inArray, type SQL } from 'drizzle-orm';
+
+import type { Plan, PlanDay, PlanDayWithLevel } from '@/domain/plans/plan';
+
+import type { Session } from '../database';
+import { planDays, plans, segments } from '../schema/plans';
+
+/** Returns the day with its segments in order and the level of its plan. */
+export async function findPlanDay(
+  session: Session,
+  planDayId: string,
+): Promise<PlanDayWithLevel | null> {
+  const [day] = await listDays(session, eq(planDays.id, planDayId));
+  if (!day) return null;
+  const plan = await session.select().from(plans).where(eq(plans.id, day.planId)).get();
+  return plan ? { ...day, level: plan.level } : null;
+}
+
+/** Returns the plan with the highest week index, which is either active or completed. */
+export async function findCurrentPlan(session: Session): Promise<Plan | null> {
+  const planId = await findCurrentPlanId(session);
+  return planId === null ? null : findPlan(session, eq(plans.id, planId));
+}
+
+export async function findCurrentPlanId(session: Session): Promise<string | null> {
+  const row = await session
+    .select({ id: plans.id })
+    .from(plans)
+    .orderBy(desc(plans.weekIndex))
+    .limit(1)
+    .get();
+  return row?.id ?? null;
+}
+
+export async function insertPlan(session: Session, { days, ...plan }: Plan): Promise<void> {
+  await session.insert(plans).values(plan);
+  await session.insert(planDays).values(days);
+  await session.insert(segments).values(days.flatMap((day) => day.segments));
+}
+
+async function findPlan(session: Session, condition: SQL): Promise<Plan | null> {
+  const plan = await session.select().from(plans).where(condition).get();
+  return plan ? { ...plan, days: await listDays(session, eq(planDays.planId, plan.id)) } : null;
+}
+
+async function listDays(session: Session, condition: SQL): Promise<PlanDay[]> {
+  const days = await session.select().from(planDays).where(condition).orderBy(planDays.dayNumber);
+  const dayIds = days.map((day) => day.id);
+  const daySegments = await session
+    .select()
+    .from(segments)
+    .where(inArray(segments.planDayId, dayIds))
+    .orderBy(segments.order);
+  return days.map((day) => ({
+    ...day,
+    segments: daySegments.filter((segment) => segment.planDayId === day.id),
+  }));
+}
