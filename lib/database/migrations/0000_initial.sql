@@ -29,12 +29,17 @@ CREATE TABLE `hourly_steps` (
 CREATE INDEX `hourly_steps_date` ON `hourly_steps` (`date`);--> statement-breakpoint
 CREATE TABLE `entitlements` (
 	`id` integer PRIMARY KEY NOT NULL,
-	`premium` integer NOT NULL,
-	`premium_expires_at_ms` integer,
-	`plan_credits` integer NOT NULL,
-	`ads_enabled` integer NOT NULL
+	`premium_expires_at_ms` integer
 );
 --> statement-breakpoint
+CREATE TABLE `plan_credits` (
+	`id` text PRIMARY KEY NOT NULL,
+	`source` text NOT NULL,
+	`granted_at_ms` integer NOT NULL,
+	`spent_at_ms` integer
+);
+--> statement-breakpoint
+CREATE INDEX `plan_credits_spent_granted` ON `plan_credits` (`spent_at_ms`,`granted_at_ms`);--> statement-breakpoint
 CREATE TABLE `installations` (
 	`id` text PRIMARY KEY NOT NULL
 );
@@ -57,7 +62,9 @@ CREATE TABLE `plans` (
 	`level` integer NOT NULL,
 	`week_index` integer NOT NULL,
 	`unlocked_by` text NOT NULL,
-	`status` text NOT NULL
+	`status` text NOT NULL,
+	`previous_done_day_count` integer,
+	`completion_celebrated` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `plans_week_index` ON `plans` (`week_index`);--> statement-breakpoint
