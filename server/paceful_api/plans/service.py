@@ -1,6 +1,7 @@
 """Creates a plan: applies the limits, requests the wording, then stores the progression."""
 
 import asyncio
+from datetime import UTC, datetime
 from uuid import UUID
 
 from paceful_api.coach.model import CoachBrief, CoachModel, CoachTimeoutError
@@ -32,6 +33,7 @@ class PlanService:
     async def create_plan(
         self, install_id: UUID, client_address: str | None, request: PlanRequest
     ) -> PlanResponse:
+        requested_at = datetime.now(UTC)
         deadline = asyncio.get_running_loop().time() + self._deadline_seconds
         await self._limiter.admit_request(install_id, client_address)
 
@@ -45,6 +47,7 @@ class PlanService:
         progression = await self._progressions.save_week(
             install_id,
             request.week_index,
+            requested_at,
             lambda previous: calculate_progression(
                 previous, request.level, request.completion_rate
             ),
