@@ -10,20 +10,20 @@ import { Spinner } from './spinner';
 import { Text, type TextProps } from './text';
 
 const VARIANTS = {
-  primary: { className: 'bg-primary px-[18px]', color: 'background', weight: 'bold' },
-  secondary: { className: 'bg-fill px-[18px]', color: 'text', weight: 'bold' },
-  danger: { className: 'bg-fill px-[18px]', color: 'danger', weight: 'bold' },
+  primary: { className: 'bg-primary', color: 'background', weight: 'bold' },
+  secondary: { className: 'bg-fill', color: 'text', weight: 'bold' },
+  danger: { className: 'bg-fill', color: 'danger', weight: 'bold' },
   floating: {
-    className: 'border border-border bg-background px-[18px]',
+    className: 'border border-border bg-background',
     color: 'text',
     weight: 'bold',
   },
-  text: { className: 'px-1', color: 'text', weight: 'semibold' },
+  text: { className: '', color: 'text', weight: 'semibold' },
 } satisfies Record<string, { className: string; color: ColorToken; weight: TextProps['weight'] }>;
 
 const SIZES = {
-  large: { className: 'min-h-14', textVariant: 'heading', iconSize: 20 },
-  compact: { className: '', textVariant: 'body', iconSize: 18 },
+  large: { className: 'min-h-14', padding: 'px-3.5', textVariant: 'heading', iconSize: 19 },
+  compact: { className: '', padding: 'px-[18px]', textVariant: 'body', iconSize: 18 },
 } as const;
 
 /** The label and handler of a button that another control renders. */
@@ -61,19 +61,22 @@ export function Button({
   testID,
 }: ButtonProps): ReactElement {
   const { color, weight } = VARIANTS[variant];
-  const { textVariant, iconSize } = SIZES[size];
+  const { padding, textVariant, iconSize } = SIZES[size];
 
   return (
     <Pressable
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       isDisabled={isDisabled}
-      onPress={isLoading ? undefined : onPress}
+      onPress={() => {
+        if (!isLoading) onPress();
+      }}
       testID={testID}
       className={clsx(
-        'flex-row items-center justify-center gap-2 rounded-full py-1.5',
+        'flex-row items-center justify-center gap-1.5 rounded-full py-1.5',
         VARIANTS[variant].className,
         SIZES[size].className,
+        variant === 'text' ? 'px-1' : padding,
         className,
       )}
     >

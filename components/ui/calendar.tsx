@@ -75,7 +75,7 @@ export function Calendar(props: CalendarProps): ReactElement {
         />
       </View>
       {/* The negative margin keeps each day 44 points wide in a window of 320. */}
-      <View className="-mx-3.5">
+      <View className="-mx-3.5 min-[360px]:-mx-1.5">
         <WeekdayNames month={month} firstWeekday={firstWeekday} languageTag={languageTag} />
         <CalendarContext value={props}>
           <MonthGrid

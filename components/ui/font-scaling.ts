@@ -14,7 +14,7 @@ export function useIsLargeText(): boolean {
 
 /**
  * Returns the `size` for a `Text` at which the formatted number `text` fits on one line of
- * `width` points. The result is at most the font size of `variant`.
+ * `width` points. The result is between the font sizes of `caption` and `variant`.
  */
 export function getFittedFontSize(text: string, variant: TextVariant, width: number): number {
   const { fontSize, maxScale } = TYPOGRAPHY[variant];
@@ -22,5 +22,6 @@ export function getFittedFontSize(text: string, variant: TextVariant, width: num
   const widthEm =
     (text.length - separatorCount) * DIGIT_WIDTH_EM + separatorCount * SEPARATOR_WIDTH_EM;
   const fontScale = Math.min(PixelRatio.getFontScale(), maxScale);
-  return Math.min(fontSize, Math.max(1, Math.floor(width / (widthEm * fontScale || 1))));
+  const minFontSize = TYPOGRAPHY.caption.fontSize / fontScale;
+  return Math.min(fontSize, Math.max(minFontSize, Math.floor(width / (widthEm * fontScale || 1))));
 }

@@ -86,7 +86,7 @@ function LayerContent({
         testID="modal-backdrop"
         onStartShouldSetResponder={() => true}
         onResponderRelease={() => onRequestClose()}
-        className="absolute inset-0 bg-black/50"
+        className="absolute inset-0 bg-black/60"
       />
       {children}
     </View>

@@ -1,6 +1,6 @@
 import NativeSegmentedControl from '@react-native-segmented-control/segmented-control';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '@/contexts/theme-context';
 import { FONT_FAMILIES, SPACING, TYPOGRAPHY } from '@/lib/theme';
@@ -41,24 +41,25 @@ export function SegmentedControl<Value extends string | number>({
   const androidLabelProps = { testIDS: labels };
 
   return (
-    <NativeSegmentedControl
-      {...androidLabelProps}
-      accessibilityLabel={label}
-      testID={testID}
-      values={labels}
-      selectedIndex={selectedIndex}
-      onChange={({ nativeEvent }) => {
-        const option = options[nativeEvent.selectedSegmentIndex];
-        if (option) onChange(option.value);
-      }}
-      appearance={scheme}
-      backgroundColor={colors.fill}
-      tintColor={colors.raised}
-      fontStyle={{ ...fontStyle, fontFamily: FONT_FAMILIES.semibold }}
-      activeFontStyle={{ ...fontStyle, fontFamily: FONT_FAMILIES.bold }}
-      style={styles.control}
-      sliderStyle={styles.slider}
-    />
+    <View role="group" aria-label={label}>
+      <NativeSegmentedControl
+        {...androidLabelProps}
+        testID={testID}
+        values={labels}
+        selectedIndex={selectedIndex}
+        onChange={({ nativeEvent }) => {
+          const option = options[nativeEvent.selectedSegmentIndex];
+          if (option) onChange(option.value);
+        }}
+        appearance={scheme}
+        backgroundColor={colors.fill}
+        tintColor={colors.raised}
+        fontStyle={{ ...fontStyle, fontFamily: FONT_FAMILIES.semibold }}
+        activeFontStyle={{ ...fontStyle, fontFamily: FONT_FAMILIES.bold }}
+        style={styles.control}
+        sliderStyle={styles.slider}
+      />
+    </View>
   );
 }
 

@@ -2,13 +2,15 @@ import { clsx } from 'clsx';
 import { createContext, type ReactElement, type ReactNode, use, useState } from 'react';
 import { View } from 'react-native';
 
-import type { ColorToken } from '@/lib/theme';
+import { type ColorToken, TYPOGRAPHY } from '@/lib/theme';
 
 import { Figure } from './figure';
 import { getFittedFontSize, useIsLargeText } from './font-scaling';
 import { Text } from './text';
 
 const COLUMN_GAP = 6;
+/** The share of a column that the number may take when a unit follows it. */
+const VALUE_SHARE_WITH_UNIT = 0.72;
 
 interface StatLayout {
   /** Undefined outside a `StatRow`. */
@@ -70,6 +72,7 @@ interface StatProps {
 /** A figure above its label. Screen readers announce "label: value unit". */
 export function Stat({ value, unit, label, testID, ...figureProps }: StatProps): ReactElement {
   const { widthPercent, columnWidth, isCentered } = use(StatLayoutContext);
+  const valueWidth = columnWidth && columnWidth * (unit ? VALUE_SHARE_WITH_UNIT : 1);
   const alignment = isCentered ? 'text-center' : undefined;
 
   return (
@@ -83,7 +86,9 @@ export function Stat({ value, unit, label, testID, ...figureProps }: StatProps):
       <Figure
         value={value}
         unit={unit}
-        size={columnWidth && getFittedFontSize(value, 'stat', columnWidth)}
+        size={valueWidth && getFittedFontSize(value, 'stat', valueWidth)}
+        // A fixed line height keeps the labels of a row aligned when one number shrinks.
+        style={{ lineHeight: TYPOGRAPHY.stat.lineHeight }}
         className={alignment}
         {...figureProps}
       />

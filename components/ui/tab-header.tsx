@@ -14,20 +14,20 @@ interface TabHeaderProps {
 /** The large header of a tab or a summary. Pass it as a `Screen`'s `header` or first child. */
 export function TabHeader({ title, eyebrow, actions }: TabHeaderProps): ReactElement {
   return (
-    <View className="min-h-[54px] flex-row flex-wrap items-center justify-between gap-2">
-      <View className="shrink grow basis-24 self-end">
-        {eyebrow && (
-          <Text variant="caption" color="muted">
-            {eyebrow}
-          </Text>
-        )}
-        <Text variant="title" isHeader>
+    <View className="min-h-[62px] justify-end">
+      {eyebrow && (
+        <Text variant="caption" color="muted">
+          {eyebrow}
+        </Text>
+      )}
+      <View className="min-h-touch flex-row flex-wrap items-center justify-between gap-x-1.5 gap-y-2">
+        <Text variant="title" isHeader className="shrink">
           {title}
         </Text>
+        {actions && (
+          <View className="max-w-full flex-row flex-wrap items-center gap-2">{actions}</View>
+        )}
       </View>
-      {actions && (
-        <View className="max-w-full flex-row flex-wrap items-center gap-2">{actions}</View>
-      )}
     </View>
   );
 }

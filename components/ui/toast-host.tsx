@@ -46,7 +46,7 @@ function ToastBar({ toast, bottomOffset }: { toast: Toast; bottomOffset?: number
           variant="small"
           weight="semibold"
           color="background"
-          className="shrink grow basis-40 px-3 py-3"
+          className="shrink grow basis-32 px-3 py-3"
         >
           {message}
         </Text>
