@@ -1,9 +1,16 @@
 import type { ReactElement } from 'react';
 
 import { AppRoot } from '@/app-root';
+import { ThemeVariables } from '@/contexts/theme-context';
 
 import type { DevEnvironment } from './dev-environment';
+import { DevPanel } from './panel/dev-panel';
 
 export function DevRoot({ environment }: { environment: DevEnvironment }): ReactElement {
-  return <AppRoot loadRuntime={environment.loadRuntime} />;
+  return (
+    <ThemeVariables>
+      <AppRoot loadRuntime={environment.loadRuntime} />
+      <DevPanel environment={environment} />
+    </ThemeVariables>
+  );
 }

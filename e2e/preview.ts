@@ -9,6 +9,7 @@ const SCREENSHOT_DIRECTORY = path.join(__dirname, '..', 'screenshots');
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 const VIEWPORTS = [DEFAULT_VIEWPORT, { width: 320, height: 568 }];
 const ANIMATION_SETTLE_MS = 700;
+const DEV_PANEL_HANDLE = '[data-testid="dev-panel-handle"]';
 
 /** Sends the app's plan requests to the test server, and fails a test on any uncaught error. */
 export const test = baseTest.extend({
@@ -77,13 +78,16 @@ async function writeScreenshots(page, baseName) {
     await page.waitForTimeout(ANIMATION_SETTLE_MS);
     await page.screenshot({
       path: path.join(SCREENSHOT_DIRECTORY, `${baseName}-${viewport.width}.png`),
-      style: '[data-testid="dev-panel-handle"] { display: none; }',
+      style: `${DEV_PANEL_HANDLE} { display: none; }`,
     });
   }
 }
 
 async function findSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .exclude(DEV_PANEL_HANDLE)
+    .setLegacyMode()
+    .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
