@@ -1,5 +1,6 @@
-import { between, desc, eq, lte, min, or } from 'drizzle-orm';
+import { between, desc, eq, gte, lte, min, or } from 'drizzle-orm';
 
+import { calculateBmi } from '@/domain/body/bmi';
 import type { DatedWeight, WeightEntry } from '@/domain/body/weight-entry';
 import type { DateKey } from '@/domain/time';
 
@@ -16,6 +17,22 @@ export async function replaceWeightEntry(session: Session, entry: WeightEntry): 
 
 export async function deleteWeightEntry(session: Session, id: string): Promise<void> {
   await session.delete(weightEntries).where(eq(weightEntries.id, id));
+}
+
+/** Recalculates the BMI of the entries dated `firstDate` or later for a new `heightCm`. */
+export async function updateBmiSince(
+  session: Session,
+  firstDate: DateKey,
+  heightCm: number,
+): Promise<void> {
+  const entries = await session
+    .select()
+    .from(weightEntries)
+    .where(gte(weightEntries.date, firstDate));
+  for (const { id, kg } of entries) {
+    const bmi = calculateBmi({ weightKg: kg, heightCm });
+    await session.update(weightEntries).set({ bmi }).where(eq(weightEntries.id, id));
+  }
 }
 
 /** Lists at most `limit` entries, newest first. */
