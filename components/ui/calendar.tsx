@@ -22,9 +22,10 @@ const WEEKDAY_OFFSETS = [0, 1, 2, 3, 4, 5, 6];
 const MAX_DAY_SCALE = 1.4;
 const GRID_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
 
-interface CalendarProps {
-  /** The calendar opens on this date's month. */
-  selectedDate: DateKey;
+interface CalendarGridProps {
+  /** Any date of the month to show. */
+  month: DateKey;
+  selectedDate?: DateKey;
   onSelectDate: (date: DateKey) => void;
   firstWeekday: Weekday;
   /** A BCP 47 tag for the names of months and weekdays. */
@@ -37,15 +38,20 @@ interface CalendarProps {
   goalDates?: readonly DateKey[];
   /** The colour of the check marks. Defaults to `success`. */
   goalColor?: ColorToken;
+}
+
+interface CalendarProps extends Omit<CalendarGridProps, 'month'> {
+  /** The calendar opens on this date's month. */
+  selectedDate: DateKey;
   /** Called with the first day of the month that the user turned to. */
   onMonthChange?: (firstDate: DateKey) => void;
 }
 
-const CalendarContext = createContext<CalendarProps | null>(null);
+const CalendarContext = createContext<CalendarGridProps | null>(null);
 
-/** A month grid for picking a date. Each day is named like "Sunday, January 10, 2027". */
-export function Calendar(props: CalendarProps): ReactElement {
-  const { selectedDate, firstWeekday, languageTag, minDate, maxDate, onMonthChange } = props;
+/** A date picker: a `CalendarGrid` below the month's name and buttons that change the month. */
+export function Calendar({ onMonthChange, ...gridProps }: CalendarProps): ReactElement {
+  const { selectedDate, languageTag, minDate, maxDate } = gridProps;
   const [monthDate, setMonthDate] = useState(() => shiftMonth(selectedDate, 0));
   const month = parseDateKey(monthDate);
 
@@ -74,22 +80,34 @@ export function Calendar(props: CalendarProps): ReactElement {
           onPress={() => turnMonth(1)}
         />
       </View>
-      {/* The negative margin keeps each day 44 points wide in a window of 320. */}
-      <View className="-mx-3.5 min-[360px]:-mx-1.5">
-        <WeekdayNames month={month} firstWeekday={firstWeekday} languageTag={languageTag} />
-        <CalendarContext value={props}>
-          <MonthGrid
-            key={monthDate}
-            initialDate={monthDate}
-            firstDay={firstWeekday}
-            hideExtraDays
-            customHeader={EmptyHeader}
-            dayComponent={Day}
-            theme={GRID_THEME}
-            style={styles.grid}
-          />
-        </CalendarContext>
-      </View>
+      <CalendarGrid {...gridProps} month={monthDate} />
+    </View>
+  );
+}
+
+/** The days of one month, with no header. Each is named like "Sunday, January 10, 2027". */
+export function CalendarGrid(props: CalendarGridProps): ReactElement {
+  const { month, firstWeekday, languageTag } = props;
+  return (
+    // The negative margin keeps each day 44 points wide in a window of 320.
+    <View className="-mx-3.5 min-[360px]:-mx-1.5">
+      <WeekdayNames
+        month={parseDateKey(month)}
+        firstWeekday={firstWeekday}
+        languageTag={languageTag}
+      />
+      <CalendarContext value={props}>
+        <MonthGrid
+          key={month}
+          initialDate={month}
+          firstDay={firstWeekday}
+          hideExtraDays
+          customHeader={EmptyHeader}
+          dayComponent={Day}
+          theme={GRID_THEME}
+          style={styles.grid}
+        />
+      </CalendarContext>
     </View>
   );
 }
@@ -104,7 +122,7 @@ function EmptyHeader(): null {
   return null;
 }
 
-interface WeekdayNamesProps extends Pick<CalendarProps, 'firstWeekday' | 'languageTag'> {
+interface WeekdayNamesProps extends Pick<CalendarGridProps, 'firstWeekday' | 'languageTag'> {
   month: Date;
 }
 

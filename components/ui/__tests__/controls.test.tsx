@@ -10,8 +10,9 @@ import { PALETTES } from '@/lib/theme';
 
 import { AnimatedNumber } from '../animated-number';
 import { Button } from '../button';
-import { Calendar } from '../calendar';
+import { Calendar, CalendarGrid } from '../calendar';
 import { ChipPicker } from '../chip-picker';
+import { Confetti } from '../confetti';
 import { FONT_ASSETS } from '../fonts';
 import { FormTextField } from '../form-text-field';
 import { ProgressRing } from '../progress-ring';
@@ -122,6 +123,12 @@ test('AnimatedNumber ends on the final value', async () => {
 test('ProgressRing keeps its accessible value in range past the goal', async () => {
   await renderControl(<ProgressRing progress={1.5} color="steps" label="12,000 of 8,000 steps" />);
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 100, max: 100 });
+});
+
+test('Confetti lets touches through', async () => {
+  await renderControl(<Confetti />);
+  const overlay = screen.getByTestId('confetti', { includeHiddenElements: true });
+  expect(overlay).toHaveStyle({ pointerEvents: 'none' });
 });
 
 describe('toast', () => {
@@ -244,6 +251,13 @@ describe('Calendar', () => {
       'Tuesday, January 5, 2027, goal reached',
     );
   });
+});
+
+test('CalendarGrid follows its month prop', async () => {
+  const props = { firstWeekday: 1, languageTag: 'en-US' };
+  await renderControl(<CalendarGrid month="2027-01-10" {...props} />);
+  await screen.rerender(<CalendarGrid month="2027-02-10" {...props} />);
+  expect(screen.getAllByRole('button', { name: /February/ })).toHaveLength(28);
 });
 
 describe('QueryState', () => {
