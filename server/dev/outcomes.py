@@ -1,6 +1,6 @@
 """Lets the dev panel choose the outcome of a plan request with the X-Dev-Outcome header."""
 
-import asyncio
+from asyncio import sleep
 
 from starlette.datastructures import Headers
 from starlette.responses import JSONResponse
@@ -38,5 +38,5 @@ class OutcomeMiddleware:
             case "error":
                 responder = CoachFailedError("X-Dev-Outcome requested an error.").to_response()
             case "slow":
-                await asyncio.sleep(SLOW_DELAY_SECONDS)
+                await sleep(SLOW_DELAY_SECONDS)
         await responder(scope, receive, send)

@@ -48,7 +48,7 @@ def wait_until_serving(process: subprocess.Popen[bytes], port: int) -> None:
 def run_server_process(
     module_arguments: Sequence[str],
     settings: Mapping[str, str],
-    output: IO[bytes] | int = subprocess.DEVNULL,
+    log_file: IO[bytes] | None = None,
 ) -> Iterator[int]:
     """Run `python -m MODULE_ARGUMENTS`, yield its port, and terminate it at exit."""
     port = find_free_port()
@@ -56,7 +56,8 @@ def run_server_process(
         [sys.executable, "-m", *module_arguments],
         cwd=SERVER_DIRECTORY,
         env=create_environment({**settings, "API_PORT": str(port)}),
-        stdout=output,
+        stdout=log_file or subprocess.DEVNULL,
+        stderr=log_file,
     ) as process:
         try:
             wait_until_serving(process, port)

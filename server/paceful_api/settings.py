@@ -1,8 +1,10 @@
 """Typed settings, read from environment variables."""
 
+import re
 from typing import Annotated, TypeVar
 
 from pydantic import (
+    AfterValidator,
     BeforeValidator,
     Field,
     HttpUrl,
@@ -31,6 +33,12 @@ def parse_database_url(value: str | URL) -> URL:
     if url.get_backend_name() not in {"postgres", "postgresql"} or not url.database:
         raise ValueError(message)
     return url.set(drivername="postgresql+psycopg")
+
+
+def check_api_key(key: SecretStr) -> SecretStr:
+    if not re.fullmatch(r"[!-~]+", key.get_secret_value()):
+        raise ValueError("expected printable ASCII characters without spaces")
+    return key
 
 
 def split_commas(value: object) -> object:
@@ -65,7 +73,7 @@ class Settings(DatabaseSettings):
 
 class CoachSettings(EnvironmentSettings):
     coach_base_url: HttpUrl
-    coach_api_key: SecretStr
+    coach_api_key: Annotated[SecretStr, AfterValidator(check_api_key)]
     coach_model: str = Field(min_length=1)
     coach_max_output_tokens: int = Field(default=2000, ge=1)
 
