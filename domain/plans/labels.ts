@@ -1,4 +1,4 @@
-import type { PlanGoal, PlanLevel, SegmentKind } from './plan';
+import type { PlanChoice, PlanGoal, PlanLevel, SegmentKind } from './plan';
 
 export const SEGMENT_LABELS: Record<SegmentKind, string> = {
   warmup: 'Warm-up',
@@ -19,3 +19,8 @@ export const LEVEL_LABELS: Record<PlanLevel, string> = {
   4: 'Active walker',
   5: 'Very active',
 };
+
+/** "Week 2 · Fitness · Level 3". */
+export function formatPlanLabel(plan: PlanChoice & { weekIndex: number }): string {
+  return `Week ${plan.weekIndex} · ${GOAL_LABELS[plan.goal]} · Level ${plan.level}`;
+}

@@ -60,3 +60,7 @@ export interface Plan extends PlanChoice {
   /** Sorted by `dayNumber`. */
   days: PlanDay[];
 }
+
+export interface PlanSummary extends Omit<Plan, 'days'> {
+  doneDayCount: number;
+}

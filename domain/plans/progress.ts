@@ -1,4 +1,4 @@
-import type { PlanDay, PlanDayStatus, PlanStatus } from './plan';
+import type { PlanDay, PlanDayStatus, PlanStatus, Segment } from './plan';
 
 export function derivePlanStatus(
   days: readonly Pick<PlanDay, 'status'>[],
@@ -14,4 +14,15 @@ export function countDays(days: readonly Pick<PlanDay, 'status'>[], status: Plan
 
 export function sumDurationSec(segments: readonly { durationSec: number }[]): number {
   return segments.reduce((totalSec, segment) => totalSec + segment.durationSec, 0);
+}
+
+/** Returns the first pending day, which is the next session to walk. */
+export function findNextDay(days: readonly PlanDay[]): PlanDay | undefined {
+  return days.find((day) => day.status === 'pending');
+}
+
+export function getMainSegment(day: PlanDay): Segment {
+  const segment = day.segments.find(({ kind }) => kind === 'main');
+  if (!segment) throw new Error(`Plan day ${day.id} has no segment of kind "main"`);
+  return segment;
 }

@@ -1,9 +1,13 @@
-import { desc, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, lt, max, type SQL } from 'drizzle-orm';
 
-import type { Plan, PlanDay, PlanDayWithLevel } from '@/domain/plans/plan';
+import type { Plan, PlanDay, PlanDayWithLevel, PlanSummary } from '@/domain/plans/plan';
 
 import type { Session } from '../database';
 import { planDays, plans, segments } from '../schema/plans';
+import { walks } from '../schema/walks';
+
+/** The tables that hold a plan, for the `tables` of a query. */
+export const PLAN_TABLES = [plans, planDays, segments];
 
 /** Returns the day with its segments in order and the level of its plan. */
 export async function findPlanDay(
@@ -30,6 +34,39 @@ export async function findCurrentPlanId(session: Session): Promise<string | null
     .limit(1)
     .get();
   return row?.id ?? null;
+}
+
+export function findPlanByWeek(session: Session, weekIndex: number): Promise<Plan | null> {
+  return findPlan(session, eq(plans.weekIndex, weekIndex));
+}
+
+/** Lists at most `limit` plans that precede `beforeWeekIndex`, newest first. */
+export function listPlanSummaries(
+  session: Session,
+  { beforeWeekIndex, limit }: { beforeWeekIndex: number; limit: number },
+): Promise<PlanSummary[]> {
+  const isDoneDay = and(eq(planDays.planId, plans.id), eq(planDays.status, 'done'));
+  return session
+    .select({ ...getTableColumns(plans), doneDayCount: session.$count(planDays, isDoneDay) })
+    .from(plans)
+    .where(lt(plans.weekIndex, beforeWeekIndex))
+    .orderBy(desc(plans.weekIndex))
+    .limit(limit);
+}
+
+/** Returns when the plan's most recent done session ended, or null when no day is done. */
+export async function findLastDoneAtMs(session: Session, planId: string): Promise<number | null> {
+  const row = await session
+    .select({ endedAtMs: max(walks.endedAtMs) })
+    .from(planDays)
+    .innerJoin(walks, eq(walks.id, planDays.walkId))
+    .where(and(eq(planDays.planId, planId), eq(planDays.status, 'done')))
+    .get();
+  return row?.endedAtMs ?? null;
+}
+
+export async function markCompletionCelebrated(session: Session, planId: string): Promise<void> {
+  await session.update(plans).set({ completionCelebrated: true }).where(eq(plans.id, planId));
 }
 
 export async function insertPlan(session: Session, { days, ...plan }: Plan): Promise<void> {
