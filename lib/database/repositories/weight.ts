@@ -1,4 +1,4 @@
-import { between, desc, eq, gte, lte, min, or } from 'drizzle-orm';
+import { between, desc, eq, gte, lt, min, or } from 'drizzle-orm';
 
 import { calculateBmi } from '@/domain/body/bmi';
 import type { DatedWeight, WeightEntry } from '@/domain/body/weight-entry';
@@ -53,15 +53,24 @@ export function listWeights(
     .orderBy(weightEntries.date);
 }
 
-/** Returns the newest entry that is dated `date` or earlier. */
-export async function findWeightEntryAsOf(
+export async function findWeightEntryOn(
+  session: Session,
+  date: DateKey,
+): Promise<WeightEntry | null> {
+  return (
+    (await session.select().from(weightEntries).where(eq(weightEntries.date, date)).get()) ?? null
+  );
+}
+
+/** Returns the newest entry that is dated before `date`. */
+export async function findWeightEntryBefore(
   session: Session,
   date: DateKey,
 ): Promise<WeightEntry | null> {
   const [entry] = await session
     .select()
     .from(weightEntries)
-    .where(lte(weightEntries.date, date))
+    .where(lt(weightEntries.date, date))
     .orderBy(desc(weightEntries.date))
     .limit(1);
   return entry ?? null;
