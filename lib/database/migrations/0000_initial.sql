@@ -120,6 +120,26 @@ CREATE TABLE `route_points` (
 	FOREIGN KEY (`walk_id`) REFERENCES `walks`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `walk_intervals` (
+	`walk_id` text NOT NULL,
+	`start_ms` integer NOT NULL,
+	`end_ms` integer NOT NULL,
+	`is_map_on` integer NOT NULL,
+	`live_distance_m` real NOT NULL,
+	PRIMARY KEY(`walk_id`, `start_ms`),
+	FOREIGN KEY (`walk_id`) REFERENCES `walks`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `walk_steps` (
+	`walk_id` text NOT NULL,
+	`source` text NOT NULL,
+	`start_ms` integer NOT NULL,
+	`end_ms` integer NOT NULL,
+	`steps` real NOT NULL,
+	PRIMARY KEY(`walk_id`, `source`, `start_ms`),
+	FOREIGN KEY (`walk_id`) REFERENCES `walks`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `walks` (
 	`id` text PRIMARY KEY NOT NULL,
 	`started_at_ms` integer NOT NULL,
@@ -132,11 +152,20 @@ CREATE TABLE `walks` (
 	`kcal` real NOT NULL,
 	`skipped_segment_ids` text NOT NULL,
 	`status` text NOT NULL,
+	`thumbnail_route` text DEFAULT '[]' NOT NULL,
+	`is_map_on` integer DEFAULT true NOT NULL,
+	`height_cm` real NOT NULL,
+	`weight_kg` real NOT NULL,
+	`previous_stride_m` real,
+	`learned_stride_m` real,
+	`has_pending_steps` integer DEFAULT false NOT NULL,
 	FOREIGN KEY (`plan_day_id`) REFERENCES `plan_days`(`id`) ON UPDATE no action ON DELETE set null
 );
 --> statement-breakpoint
 CREATE INDEX `walks_status_started` ON `walks` (`status`,`started_at_ms`);--> statement-breakpoint
+CREATE INDEX `walks_status_type_started` ON `walks` (`status`,`type`,`started_at_ms`);--> statement-breakpoint
 CREATE INDEX `walks_plan_day` ON `walks` (`plan_day_id`);--> statement-breakpoint
+CREATE INDEX `walks_pending_steps` ON `walks` (`has_pending_steps`);--> statement-breakpoint
 CREATE TABLE `water_entries` (
 	`id` text PRIMARY KEY NOT NULL,
 	`at_ms` integer NOT NULL,
