@@ -1,17 +1,27 @@
+import type { GpsFix } from '@/domain/distance/types';
 import type {
+  FixListener,
   LocationAccess,
-  LocationFix,
   LocationTracker,
 } from '@/lib/device/location/location-tracker';
-import { Emitter, type Unsubscribe } from '@/lib/emitter';
+import type { Unsubscribe } from '@/lib/emitter';
+
+interface LocationState {
+  access: LocationAccess;
+  promptAnswer: LocationAccess;
+  /** Outlives the process, as the system's task registration does. */
+  isRunning: boolean;
+  failsToStart: boolean;
+}
 
 export class SimulatedLocationTracker implements LocationTracker {
-  readonly state: { access: LocationAccess; promptAnswer: LocationAccess; isRunning: boolean } = {
+  readonly state: LocationState = {
     access: 'unknown',
     promptAnswer: 'precise',
     isRunning: false,
+    failsToStart: false,
   };
-  private readonly fixBatches = new Emitter<LocationFix[]>();
+  private listener: FixListener | null = null;
 
   async getAccess(): Promise<LocationAccess> {
     return this.state.access;
@@ -23,6 +33,7 @@ export class SimulatedLocationTracker implements LocationTracker {
   }
 
   async start(): Promise<void> {
+    if (this.state.failsToStart) throw new Error('Location updates failed to start');
     this.state.isRunning = true;
   }
 
@@ -30,12 +41,15 @@ export class SimulatedLocationTracker implements LocationTracker {
     this.state.isRunning = false;
   }
 
-  watchFixes(listener: (fixes: LocationFix[]) => void): Unsubscribe {
-    return this.fixBatches.subscribe(listener);
+  watchFixes(listener: FixListener): Unsubscribe {
+    this.listener = listener;
+    return () => {
+      this.listener = null;
+    };
   }
 
-  /** Delivers `fixes` if updates are running. */
-  deliverFixes(fixes: LocationFix[]): void {
-    if (this.state.isRunning) this.fixBatches.emit(fixes);
+  /** Delivers `fixes` if updates are running, and resolves when the listener has handled them. */
+  async deliverFixes(fixes: GpsFix[]): Promise<void> {
+    if (this.state.isRunning && this.state.access === 'precise') await this.listener?.(fixes);
   }
 }

@@ -1,20 +1,20 @@
+import type { GpsFix } from '@/domain/distance/types';
+
 import type { Unsubscribe } from '../../emitter';
 
+/** `unknown` means that the system prompt can still be shown. */
 export type LocationAccess = 'precise' | 'approximate' | 'denied' | 'servicesOff' | 'unknown';
 
-export interface LocationFix {
-  timestampMs: number;
-  latitude: number;
-  longitude: number;
-  accuracyM: number | null;
-}
+/** Receives fixes in any order. The background task stays alive until the promise settles. */
+export type FixListener = (fixes: GpsFix[]) => Promise<void>;
 
 export interface LocationTracker {
   getAccess(): Promise<LocationAccess>;
   requestAccess(): Promise<LocationAccess>;
-  /** Starts updates that continue with the screen locked. */
+  /** Starts updates that continue with the screen locked. Call it in the foreground only. */
   start(): Promise<void>;
   /** Stops updates, including those that an earlier process started. */
   stop(): Promise<void>;
-  watchFixes(listener: (fixes: LocationFix[]) => void): Unsubscribe;
+  /** Sets the only listener. */
+  watchFixes(listener: FixListener): Unsubscribe;
 }

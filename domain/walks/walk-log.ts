@@ -1,0 +1,27 @@
+import type { ActiveInterval, RouteFix, WalkerProfile, WalkRecord } from '../distance/types';
+import { mergeStepLog, type StepLog } from './step-log';
+import type { WalkType } from './walk-types';
+
+/** Everything that the recorder stores while it records. Each array is in time order. */
+export interface WalkLog {
+  fixes: RouteFix[];
+  activeIntervals: ActiveInterval[];
+  steps: StepLog;
+}
+
+export function createEmptyLog(): WalkLog {
+  return { fixes: [], activeIntervals: [], steps: { live: [], history: [], catchUp: [] } };
+}
+
+export function toWalkRecord({ fixes, activeIntervals, steps }: WalkLog): WalkRecord {
+  return { fixes, activeIntervals, stepIntervals: mergeStepLog(steps) };
+}
+
+export function toWalkerProfile(walk: {
+  type: WalkType;
+  heightCm: number;
+  previousStrideM: number | null;
+}): WalkerProfile {
+  const { type, heightCm, previousStrideM } = walk;
+  return { heightCm, previousStrideM, isRun: type === 'run' };
+}
