@@ -28,11 +28,11 @@ class SimulatedStepSource extends SimulatedPermission {
   }
 }
 
-/** Behaves as the iOS sensor does: no events in the background, then one with the missed steps. */
+/** Sends no events in the background, then one that includes the missed steps, as iOS can. */
 export class SimulatedStepSensor extends SimulatedStepSource implements StepSensor {
   readonly historyDayCount = 7;
   readonly liveSteps = new Emitter<number>();
-  private undeliveredStepCount = 0;
+  private subscribedAtMs = 0;
 
   constructor(
     private readonly clock: Clock,
@@ -42,17 +42,23 @@ export class SimulatedStepSensor extends SimulatedStepSource implements StepSens
   }
 
   watchSteps(listener: (stepCount: number) => void): Unsubscribe {
-    if (this.liveSteps.listenerCount === 0) this.undeliveredStepCount = 0;
-    return this.liveSteps.subscribe(listener);
+    this.subscribedAtMs = this.clock.now();
+    let undeliveredStepCount = 0;
+    return this.liveSteps.subscribe((stepCount) => {
+      undeliveredStepCount += stepCount;
+      if (!this.lifecycle.isForeground() || this.state.current !== 'granted') return;
+      listener(undeliveredStepCount);
+      undeliveredStepCount = 0;
+    });
   }
 
   /** Records steps that ended just now, and reports them live in the foreground. */
   addSteps(stepCount: number): void {
-    this.recordSteps(stepCount, this.clock.now() - 1);
-    this.undeliveredStepCount += stepCount;
-    if (!this.lifecycle.isForeground() || this.state.current !== 'granted') return;
-    this.liveSteps.emit(this.undeliveredStepCount);
-    this.undeliveredStepCount = 0;
+    const nowMs = this.clock.now();
+    // Under a frozen clock, steps must not be dated before the subscription that reports them.
+    const isAtSubscription = this.liveSteps.listenerCount > 0 && nowMs === this.subscribedAtMs;
+    this.recordSteps(stepCount, isAtSubscription ? nowMs : nowMs - 1);
+    this.liveSteps.emit(stepCount);
   }
 }
 

@@ -8,6 +8,7 @@ export interface StepBucket extends TimeRange {
 }
 
 export interface StepSource {
+  /** Returns `unknown` for as long as `requestPermission` can show a prompt. */
   getPermission(): Promise<PermissionState>;
   requestPermission(): Promise<PermissionState>;
   /**
@@ -23,7 +24,8 @@ export interface StepSensor extends StepSource {
   readonly historyDayCount: number;
   /**
    * Calls `listener` with the steps taken since its previous call. Call it only with permission.
-   * Events stop in the background, and the first one afterwards may include the missed steps.
+   * No event includes steps from before the subscription. Events stop in the background, and the
+   * first one afterwards may include the missed steps.
    */
   watchSteps(listener: (stepCount: number) => void): Unsubscribe;
 }

@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { Chip } from '@/components/ui/chip';
+import { isStepGoalMet } from '@/domain/activity/day';
+import { computeCurrentStreak } from '@/domain/activity/streak';
+import type { DateKey } from '@/domain/time';
+import { useDatabaseQuery } from '@/hooks/use-database-query';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useTodayActivity } from '@/hooks/use-today-activity';
+import { countStreakBefore } from '@/lib/database/repositories/streaks';
+import { dailyActivity } from '@/lib/database/schema/activity';
+
+/** In a narrower window the word "days" would wrap the header. */
+const MIN_WIDTH_FOR_UNIT = 360;
+
+export function StreakChip({ date }: { date: DateKey }): ReactElement | null {
+  const { formatCount, formatNumber } = useFormatter();
+  const { width } = useWindowDimensions();
+  const isGoalMet = useTodayActivity(isStepGoalMet) ?? false;
+  const { data: previousDayCount } = useDatabaseQuery({
+    queryKey: ['streak-before', date],
+    tables: [dailyActivity],
+    read: (session) => countStreakBefore(session, date),
+  });
+  if (previousDayCount === undefined) return null;
+  const dayCount = computeCurrentStreak(previousDayCount, isGoalMet);
+  if (dayCount === 0) return null;
+
+  return (
+    <Chip
+      icon="flame"
+      color="calories"
+      label={width < MIN_WIDTH_FOR_UNIT ? formatNumber(dayCount) : formatCount(dayCount, 'day')}
+      accessibilityLabel={`Streak, ${formatCount(dayCount, 'day')}`}
+      onPress={() => router.navigate('/records')}
+    />
+  );
+}
