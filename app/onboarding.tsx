@@ -1,3 +1,1 @@
-export default function Route(): null {
-  return null;
-}
+export { OnboardingScreen as default } from '@/components/onboarding/onboarding-screen';

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { type Control, useController } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/ui/chip';
+import { FieldError } from '@/components/ui/field-error';
+import { Text } from '@/components/ui/text';
+import type { BodyText, BodyValues } from '@/domain/input/body-form';
+import { SEXES } from '@/domain/profile';
+
+import { SEX_LABELS } from './labels';
+
+interface SexFieldProps {
+  control: Control<BodyText, unknown, BodyValues>;
+}
+
+export function SexField({ control }: SexFieldProps): ReactElement {
+  const { field, fieldState } = useController({ control, name: 'sex' });
+  return (
+    <View className="gap-1.5">
+      <Text variant="small" weight="semibold">
+        Sex
+      </Text>
+      <View role="radiogroup" aria-label="Sex" className="flex-row flex-wrap gap-2">
+        {SEXES.map((sex) => (
+          <Chip
+            key={sex}
+            label={SEX_LABELS[sex]}
+            isSelected={field.value === sex}
+            onPress={() => field.onChange(sex)}
+            className="grow"
+          />
+        ))}
+      </View>
+      {fieldState.error?.message && <FieldError message={fieldState.error.message} />}
+    </View>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { AnimatedNumber } from '@/components/ui/animated-number';
+import { Chip } from '@/components/ui/chip';
+import { Text } from '@/components/ui/text';
+import type { DateKey } from '@/domain/time';
+import { getRemainingMl, isWaterGoalMet, type WaterProgress } from '@/domain/water/water-progress';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useToday } from '@/hooks/use-today';
+import { SPACING } from '@/lib/theme';
+
+import { WaterGlass } from '../water-glass';
+
+const MAX_GLASS_WIDTH = 116;
+/** The share of the content width that the text takes. */
+const TEXT_WIDTH_RATIO = 0.53;
+
+interface WaterSummaryProps {
+  date: DateKey;
+  progress: WaterProgress;
+}
+
+export function WaterSummary({ date, progress }: WaterSummaryProps): ReactElement {
+  const today = useToday();
+  const { units, formatMetric, formatMetricParts, formatRelativeDate } = useFormatter();
+  const contentWidth = useWindowDimensions().width - 2 * SPACING.gutter;
+  const textWidth = contentWidth * TEXT_WIDTH_RATIO;
+  const remainder = formatMetric('water', getRemainingMl(progress, units));
+
+  return (
+    <View className="flex-row items-center py-3">
+      <View className="flex-1 items-center pr-gap">
+        <WaterGlass
+          progress={progress.totalMl / progress.goalMl}
+          width={Math.min(MAX_GLASS_WIDTH, contentWidth / 3)}
+        />
+      </View>
+      <View className="items-start" style={{ width: textWidth }}>
+        {date !== today && (
+          <Text variant="heading" color="water">
+            {formatRelativeDate(date, today)}
+          </Text>
+        )}
+        <AnimatedNumber
+          value={progress.totalMl}
+          format={(ml) => formatMetricParts('water', ml).value}
+          maxWidth={textWidth}
+          testID="water-total"
+        />
+        <Text color="muted" className="mb-2.5">
+          {`of ${formatMetric('water', progress.goalMl)}`}
+        </Text>
+        {isWaterGoalMet(progress, units) ? (
+          <Chip label="Goal reached" icon="checkmark-circle" color="success" />
+        ) : (
+          <Chip label={date === today ? `${remainder} to go` : `${remainder} short`} />
+        )}
+      </View>
+    </View>
+  );
+}

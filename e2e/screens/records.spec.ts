@@ -1,0 +1,30 @@
+import { captureScreen, expect, navigateTo, openApp, test } from '../preview';
+
+test('the error, empty and first-day states', async ({ page }) => {
+  await openApp(page);
+  await page.evaluate(() => (window.paceful.databaseFaults.state.fault = 'read'));
+  await navigateTo(page, '/records');
+  await expect(page.getByText('Couldn’t load your records')).toBeVisible();
+  await page.evaluate(() => (window.paceful.databaseFaults.state.fault = 'none'));
+  await captureScreen(page, 'records-error');
+
+  await page.getByRole('button', { name: 'Try again' }).first().click();
+  await expect(page.getByText('Your records start here')).toBeVisible();
+  await captureScreen(page, 'records-empty');
+
+  await page.evaluate(() => {
+    window.paceful.phone.stepSensor.addSteps(1200);
+    window.paceful.phone.lifecycle.reopenApp();
+  });
+  await expect(page.getByText('6,800 more steps today to start a streak')).toBeVisible();
+  await captureScreen(page, 'records-first-day');
+});
+
+test('two months of records', async ({ page }) => {
+  await openApp(page, { route: '/records', dayCount: 60 });
+  await page.getByRole('heading', { name: 'Personal bests' }).waitFor();
+  await captureScreen(page, 'records-filled');
+
+  await page.getByText(/^Since /).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'records-all-time');
+});
