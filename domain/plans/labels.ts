@@ -1,4 +1,4 @@
-import type { PlanChoice, PlanGoal, PlanLevel, SegmentKind } from './plan';
+import type { PlanChoice, PlanDayStatus, PlanGoal, PlanLevel, SegmentKind } from './plan';
 
 export const SEGMENT_LABELS: Record<SegmentKind, string> = {
   warmup: 'Warm-up',
@@ -24,3 +24,9 @@ export const LEVEL_LABELS: Record<PlanLevel, string> = {
 export function formatPlanLabel(plan: PlanChoice & { weekIndex: number }): string {
   return `Week ${plan.weekIndex} · ${GOAL_LABELS[plan.goal]} · Level ${plan.level}`;
 }
+
+export const DAY_STATUS_LABELS: Record<PlanDayStatus, string | null> = {
+  pending: null,
+  done: 'Done',
+  skipped: 'Skipped',
+};

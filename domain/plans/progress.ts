@@ -26,3 +26,11 @@ export function getMainSegment(day: PlanDay): Segment {
   if (!segment) throw new Error(`Plan day ${day.id} has no segment of kind "main"`);
   return segment;
 }
+
+/** Returns the distance of walking every segment at its target pace. */
+export function sumTargetDistanceM(segments: readonly Segment[]): number {
+  return segments.reduce(
+    (totalM, segment) => totalM + (1000 * segment.durationSec) / segment.targetPaceSecPerKm,
+    0,
+  );
+}

@@ -90,9 +90,8 @@ export class PurchaseManager implements LongLivedService {
   restore(): Promise<PurchaseOutcome> {
     return this.runOperation(async () => {
       const creditCountBefore = this.store.getState().planCredits;
-      if (!(await deliverUnsavedVideoCredit(this.core))) {
-        await deliverStoreEntitlement(this.core, await this.core.services.billing.restore());
-      }
+      await deliverUnsavedVideoCredit(this.core);
+      await deliverStoreEntitlement(this.core, await this.core.services.billing.restore());
       const { premium, planCredits: creditCount } = await this.loadEntitlement();
       return premium || creditCount > creditCountBefore ? 'granted' : 'nothing-to-restore';
     });

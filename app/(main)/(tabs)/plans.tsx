@@ -1,3 +1,1 @@
-export default function Route(): null {
-  return null;
-}
+export { PlansScreen as default } from '@/components/plans/plans-screen';

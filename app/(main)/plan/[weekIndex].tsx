@@ -1,0 +1,1 @@
+export { PastPlanScreen as default } from '@/components/plans/past-plan-screen';
