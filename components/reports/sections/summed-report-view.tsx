@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { BarChart } from '@/components/charts/bar-chart';
+import { Card } from '@/components/ui/card';
+import { METRIC_STYLES } from '@/components/ui/metric-styles';
+import { Text } from '@/components/ui/text';
+import { useServices } from '@/contexts/runtime-context';
+import type { Formatter } from '@/domain/format/formatter';
+import type { SummedReport } from '@/domain/reports/report';
+import { listCountedDays, summarizeDays } from '@/domain/reports/summary';
+import { useFormatter } from '@/hooks/use-formatter';
+
+import { buildReportBars, WAKING_HOUR_COUNT } from '../report-bars';
+import { describeSummedComparison, formatPeriodTitle } from '../report-text';
+import type { Paging } from '../use-reports-screen';
+import { ComparisonCard } from './comparison-card';
+import { PeriodHeader } from './period-header';
+import { SummedStats } from './summed-stats';
+
+interface SummedReportViewProps {
+  report: SummedReport;
+  paging: Paging;
+}
+
+export function SummedReportView({ report, paging }: SummedReportViewProps): ReactElement {
+  const nowMs = useServices().clock.now();
+  const formatter = useFormatter();
+  const { metric, period } = report;
+  const { label, color } = METRIC_STYLES[metric];
+  const summary = summarizeDays(report.days, report);
+  const { value, unit } = formatter.formatMetricParts(metric, summary?.average ?? 0);
+  const headline = { value, unit: period.kind === 'day' ? unit : `${unit} a day` };
+  const goalCaption = describeGoalLine(report, formatter);
+  const comparison = describeSummedComparison(report, nowMs, formatter);
+
+  return (
+    <>
+      <Card>
+        <PeriodHeader
+          report={report}
+          paging={paging}
+          {...(summary ? headline : { value: 'No record' })}
+        />
+        <BarChart
+          title={`${label} chart, ${formatPeriodTitle(report, formatter)}`}
+          bars={buildReportBars(report, nowMs, formatter)}
+          color={color}
+          formatYTick={(tick) =>
+            tick < 1000
+              ? formatter.formatTrimmedNumber(tick, 2)
+              : formatter.formatCompactNumber(tick)
+          }
+          seriesKey={`${metric} ${period.kind} ${period.firstDate}`}
+        />
+        {goalCaption && <GoalLegend caption={goalCaption} />}
+      </Card>
+      <SummedStats report={report} nowMs={nowMs} />
+      {comparison && <ComparisonCard metric={metric} comparison={comparison} />}
+    </>
+  );
+}
+
+function describeGoalLine(report: SummedReport, formatter: Formatter): string | null {
+  const countedDays = listCountedDays(report.days, report);
+  const goal = (countedDays.at(-1) ?? report.days.at(-1))?.goal;
+  if (!goal) return null;
+  const goalText = formatter.formatMetric(report.metric, goal);
+  if (report.period.kind === 'day') return `${goalText} over ${WAKING_HOUR_COUNT} hours`;
+  const isConstant = countedDays.every((day) => day.goal === goal);
+  return isConstant ? `${goalText} a day` : 'as it was on each day';
+}
+
+function GoalLegend({ caption }: { caption: string }): ReactElement {
+  return (
+    <View className="mt-2 flex-row items-center justify-center gap-2">
+      <View className="flex-row gap-[3px]">
+        <View className="h-px w-1 bg-muted" />
+        <View className="h-px w-1 bg-muted" />
+        <View className="h-px w-1 bg-muted" />
+      </View>
+      <Text variant="caption" color="muted" className="shrink">
+        Goal: {caption}
+      </Text>
+    </View>
+  );
+}
