@@ -2,6 +2,7 @@
 
 import httpx
 import openai
+from openai.types.chat import CompletionCreateParams
 from openai.types.shared_params import ResponseFormatJSONSchema
 from pydantic import BaseModel, Field, ValidationError
 from pydantic_core import ErrorDetails
@@ -26,8 +27,10 @@ RESPONSE_FORMAT: ResponseFormatJSONSchema = {
 }
 # httpx's cost per request grows with the idle connection count, which the SDK allows to reach 100.
 CONNECTION_LIMITS = httpx.Limits(max_connections=1000, max_keepalive_connections=10)
-# The SDK would fill these from OPENAI_ORG_ID and OPENAI_PROJECT_ID, whichever the provider is.
-OMITTED_HEADERS = {"OpenAI-Organization": openai.omit, "OpenAI-Project": openai.omit}
+# The SDK would fill these headers from OPENAI_ORG_ID and OPENAI_PROJECT_ID, for any provider.
+REQUEST_OPTIONS: openai.RequestOptions = {
+    "headers": {"OpenAI-Organization": openai.omit, "OpenAI-Project": openai.omit}
+}
 
 
 class CompletionMessage(BaseModel):
@@ -55,8 +58,6 @@ class ChatCompletionsCoach:
             max_retries=0,
             http_client=openai.DefaultAsyncHttpxClient(limits=CONNECTION_LIMITS),
         )
-        # The SDK imports its resources on first access, which would block the first request.
-        self._completions = self._client.chat.completions.with_raw_response
 
     async def write_wording(self, brief: CoachBrief) -> WeekWording:
         choice = await self._request_choice(brief)
@@ -75,13 +76,17 @@ class ChatCompletionsCoach:
 
     async def _request_choice(self, brief: CoachBrief) -> CompletionChoice:
         """Error messages omit the provider's text, which can quote the API key."""
+        body: CompletionCreateParams = {
+            "model": self._settings.coach_model,
+            "messages": build_messages(brief),
+            "response_format": RESPONSE_FORMAT,
+            "max_completion_tokens": self._settings.coach_max_output_tokens,
+        }
         try:
-            response = await self._completions.create(
-                model=self._settings.coach_model,
-                messages=build_messages(brief),
-                response_format=RESPONSE_FORMAT,
-                max_completion_tokens=self._settings.coach_max_output_tokens,
-                extra_headers=OMITTED_HEADERS,
+            # chat.completions.create() sends the same request, but first walks the parameters'
+            # type annotations, which blocks the event loop for milliseconds per request.
+            response = await self._client.post(
+                "/chat/completions", cast_to=httpx.Response, body=body, options=REQUEST_OPTIONS
             )
             return Completion.model_validate_json(response.content).choices[0]
         except openai.APITimeoutError:
