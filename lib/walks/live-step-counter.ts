@@ -1,12 +1,7 @@
-import { SECOND_MS } from '@/domain/time';
 import type { ActiveWalk } from '@/domain/walks/active-walk';
 
 import type { Unsubscribe } from '../emitter';
 import type { Services } from '../services';
-
-const MAX_STEPS_PER_SEC = 5;
-/** A sensor holds back the first steps of a walk for about this long, to confirm the gait. */
-const SENSOR_LATENCY_MS = 10 * SECOND_MS;
 
 /**
  * Turns sensor events into the walk's live counts. The sensor is silent in the background, so the
@@ -16,8 +11,6 @@ const SENSOR_LATENCY_MS = 10 * SECOND_MS;
 export class LiveStepCounter {
   private unwatchSteps: Unsubscribe | null = null;
   private isAwaitingCatchUp = false;
-  /** The time of the subscription, until its first event. */
-  private subscribedAtMs: number | null = null;
   private pendingSinceMs = 0;
   private pendingSteps = 0;
 
@@ -36,7 +29,6 @@ export class LiveStepCounter {
   connect(): void {
     if (this.unwatchSteps) return;
     this.pendingSinceMs = this.walk.advanceTo(this.services.clock.now());
-    this.subscribedAtMs = this.pendingSinceMs;
     this.unwatchSteps = this.services.stepSensor.watchSteps((count) => this.handleEvent(count));
   }
 
@@ -71,8 +63,7 @@ export class LiveStepCounter {
 
   private handleEvent(stepCount: number): void {
     const nowMs = this.walk.advanceTo(this.services.clock.now());
-    if (!this.predatesSubscription(stepCount, nowMs)) this.pendingSteps += stepCount;
-    this.subscribedAtMs = null;
+    this.pendingSteps += stepCount;
     if (this.isAwaitingCatchUp && this.services.lifecycle.isForeground()) {
       this.walk.addCatchUpSteps({
         startMs: this.pendingSinceMs,
@@ -83,13 +74,6 @@ export class LiveStepCounter {
       this.resetPending(nowMs);
     }
     this.onSteps();
-  }
-
-  /** The subscription is shared, so its first event can be the catch-up of an earlier period. */
-  private predatesSubscription(stepCount: number, nowMs: number): boolean {
-    if (this.subscribedAtMs === null) return false;
-    const elapsedSec = (nowMs - this.subscribedAtMs + SENSOR_LATENCY_MS) / SECOND_MS;
-    return stepCount > MAX_STEPS_PER_SEC * elapsedSec;
   }
 
   private resetPending(nowMs: number): void {

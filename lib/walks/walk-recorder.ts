@@ -11,7 +11,7 @@ import type { Unsubscribe } from '../emitter';
 import type { LongLivedService, RuntimeCore } from '../runtime/core';
 import type { StepTracker } from '../steps/step-tracker';
 import { describeWalk } from './describe-walk';
-import { addLateSteps } from './late-steps';
+import { LateStepUpdater } from './late-step-updater';
 import { LocationController } from './location-controller';
 import type { RecorderState } from './recorder-state';
 import { readUnrecordedPeriod } from './step-history';
@@ -43,8 +43,9 @@ export interface WalkOptions {
 export class WalkRecorder implements LongLivedService {
   readonly store = createStore<RecorderState>(() => INITIAL_STATE);
   private readonly commands = new Mutex();
-  private readonly backgroundWork = new Mutex();
+  private readonly catchUps = new Mutex();
   private readonly location: LocationController;
+  private readonly lateSteps: LateStepUpdater;
   private recording: WalkRecording | null = null;
   /** True from loading an earlier process's walk until it is continued or the user decides. */
   private isInterrupted = false;
@@ -56,6 +57,7 @@ export class WalkRecorder implements LongLivedService {
     private readonly stepTracker: StepTracker,
   ) {
     this.location = new LocationController(core.services, () => this.isLocationRequired());
+    this.lateSteps = new LateStepUpdater(core);
   }
 
   async start(): Promise<void> {
@@ -69,17 +71,19 @@ export class WalkRecorder implements LongLivedService {
     ];
     await this.location.sync();
     this.publish({ recovery: null, finishedWalkId: null });
-    this.runInBackground(() => this.catchUp());
+    if (lifecycle.isForeground()) this.handleLifecycle(true);
+    await this.lateSteps.start();
   }
 
   async stop(): Promise<void> {
     for (const unsubscribe of this.subscriptions) unsubscribe();
-    await this.backgroundWork.waitForUnlock();
+    await this.catchUps.waitForUnlock();
     await this.commands.runExclusive(async () => {
       if (this.recording?.walk.isRecording) await this.recording.enterBackground();
       this.recording?.close();
       this.recording = null;
     });
+    await this.lateSteps.stop();
   }
 
   /**
@@ -156,6 +160,7 @@ export class WalkRecorder implements LongLivedService {
         // Updates stop last, because they keep a locked phone's process running until the commit.
         await this.syncLocation();
       }
+      this.lateSteps.scheduleRefresh();
       void this.core.failures.attempt(() => this.stepTracker.sync());
       return recording.row.id;
     });
@@ -212,21 +217,19 @@ export class WalkRecorder implements LongLivedService {
   }
 
   private handleLifecycle(isForeground: boolean): void {
-    if (isForeground) this.runInBackground(() => this.catchUp());
+    const catchUp = (): Promise<void> => this.catchUps.runExclusive(() => this.catchUpWalk());
+    if (isForeground) void this.core.failures.attempt(catchUp, "Couldn't update your walk.");
     else void this.recording?.enterBackground();
   }
 
-  /** Runs at launch and on each return to the foreground. */
-  private async catchUp(): Promise<void> {
+  /** Applies what changed outside the foreground: permissions, steps and a process kill. */
+  private async catchUpWalk(): Promise<void> {
     const { recording } = this;
     await this.syncLocation();
-    if (recording && this.core.services.lifecycle.isForeground()) {
-      await recording.connectSensor();
-      await recording.fillRecentSteps();
-      if (this.isInterrupted && !this.store.getState().recovery)
-        await this.offerRecovery(recording);
-    }
-    await addLateSteps(this.core);
+    if (!recording) return;
+    await recording.connectSensor();
+    await recording.fillRecentSteps();
+    if (this.isInterrupted && !this.store.getState().recovery) await this.offerRecovery(recording);
   }
 
   private async offerRecovery({ row, endMs }: WalkRecording): Promise<void> {
@@ -268,10 +271,6 @@ export class WalkRecorder implements LongLivedService {
   private publish(changes: Partial<RecorderState> = {}): void {
     const walk = this.recording && describeWalk(this.recording, this.location);
     this.store.setState({ ...changes, walk, locationAccess: this.location.access });
-  }
-
-  private runInBackground(operation: () => Promise<void>): void {
-    void this.core.failures.attempt(() => this.backgroundWork.runExclusive(operation));
   }
 
   private createRecording(storedWalk: StoredWalk): WalkRecording {

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { Columns } from '@/components/ui/columns';
+import { IconBadge } from '@/components/ui/icon-badge';
+import { Text } from '@/components/ui/text';
+import { FREE_WALK_TYPES, type FreeWalkType } from '@/domain/walks/walk-types';
+
+import { WALK_LABELS } from '../walk-labels';
+
+interface ActivityPickerProps {
+  value: FreeWalkType;
+  onChange(type: FreeWalkType): void;
+}
+
+export function ActivityPicker({ value, onChange }: ActivityPickerProps): ReactElement {
+  return (
+    <View role="radiogroup" aria-label="Activity">
+      <Columns gap={8}>
+        {FREE_WALK_TYPES.map((type) => {
+          const { name, icon } = WALK_LABELS[type];
+          const isSelected = type === value;
+          return (
+            <Card
+              key={type}
+              role="radio"
+              aria-label={name}
+              aria-checked={isSelected}
+              isSelected={isSelected}
+              onPress={() => onChange(type)}
+              className="items-center gap-1.5"
+            >
+              <IconBadge icon={icon} color={isSelected ? 'distance' : undefined} />
+              <Text weight="bold">{name}</Text>
+            </Card>
+          );
+        })}
+      </Columns>
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import { Dialog } from '@/components/ui/dialog';
+
+import { useWalkEnding } from '../use-walk-ending';
+
+interface FinishDialogProps {
+  isOpen: boolean;
+  /** "walk", "run" or "hike". */
+  noun: string;
+  onCancel(): void;
+}
+
+/** Confirms Finish. The walk keeps recording until then. */
+export function FinishDialog({ isOpen, noun, onCancel }: FinishDialogProps): ReactElement {
+  const { finish, discard, isAccidental } = useWalkEnding();
+  const sharedProps = { isOpen, onCancel, cancelLabel: 'Keep going' };
+  return isAccidental ? (
+    <Dialog
+      {...sharedProps}
+      icon="trash"
+      title={`Discard this ${noun}?`}
+      message="It has only just started, and has no steps yet."
+      confirmLabel="Discard"
+      isDestructive
+      onConfirm={() => discard.run()}
+      secondaryAction={{ label: 'Save anyway', onPress: () => finish.run() }}
+    />
+  ) : (
+    <Dialog
+      {...sharedProps}
+      icon="flag"
+      title={`Finish your ${noun}?`}
+      message="It will be saved to your walks."
+      confirmLabel="Finish and save"
+      isLoading={finish.isPending}
+      onConfirm={() => finish.run()}
+    />
+  );
+}

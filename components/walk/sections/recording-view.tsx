@@ -1,0 +1,89 @@
+import { type ReactElement, useState } from 'react';
+
+import { RouteView } from '@/components/route/route-view';
+import { Button } from '@/components/ui/button';
+import { Columns } from '@/components/ui/columns';
+import { IconButton } from '@/components/ui/icon-button';
+import { useRuntime } from '@/contexts/runtime-context';
+import type { WalkType } from '@/domain/walks/walk-types';
+import { useAction } from '@/hooks/use-action';
+import { useWalkRecorder } from '@/hooks/use-walk-recorder';
+import type { MapInsets } from '@/lib/device/map/route-map-props';
+
+import { WALK_LABELS } from '../walk-labels';
+import { FinishDialog } from './finish-dialog';
+import { GpsChip, GpsMessage, GpsNotice } from './gps-status';
+import { LiveFigures } from './live-figures';
+import { MapToggle } from './map-toggle';
+import { WalkLayout } from './walk-layout';
+
+interface RecordingViewProps {
+  type: WalkType;
+  onMinimize(): void;
+}
+
+export function RecordingView({ type, onMinimize }: RecordingViewProps): ReactElement {
+  const { walkRecorder, services } = useRuntime();
+  const isPaused = useWalkRecorder(({ walk }) => walk?.status === 'paused');
+  const gpsStatus = useWalkRecorder(({ walk }) => walk?.gpsStatus ?? 'off');
+  const hasRoute = useWalkRecorder(({ walk }) => (walk?.route.length ?? 0) > 0);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const setMapOn = useAction((isMapOn: boolean) => walkRecorder.setMapOn(isMapOn));
+  const togglePause = useAction(
+    () => (isPaused ? walkRecorder.resumeWalk() : walkRecorder.pauseWalk()),
+    { onSuccess: () => services.haptics.play('impact') },
+  );
+  const { name, noun } = WALK_LABELS[type];
+  const isMapOn = gpsStatus !== 'off';
+  const isRouteVisible = isMapOn && hasRoute;
+
+  return (
+    <>
+      <WalkLayout
+        renderMap={(insets) =>
+          isRouteVisible ? (
+            <LiveRoute insets={insets} />
+          ) : (
+            <GpsMessage status={gpsStatus} insets={insets} />
+          )
+        }
+        controls={
+          <>
+            <IconButton
+              icon="chevron-down"
+              label="Minimise"
+              variant="floating"
+              onPress={onMinimize}
+            />
+            <GpsChip status={gpsStatus} />
+            <MapToggle isMapOn={isMapOn} onChange={setMapOn.run} />
+          </>
+        }
+        footer={
+          <Columns>
+            <Button
+              label="Finish"
+              icon="flag"
+              variant="secondary"
+              onPress={() => setIsConfirming(true)}
+            />
+            <Button
+              label={isPaused ? 'Resume' : 'Pause'}
+              icon={isPaused ? 'play' : 'pause'}
+              onPress={() => togglePause.run()}
+            />
+          </Columns>
+        }
+      >
+        {isRouteVisible && <GpsNotice status={gpsStatus} />}
+        <LiveFigures name={name} isPaused={isPaused} />
+      </WalkLayout>
+      <FinishDialog isOpen={isConfirming} noun={noun} onCancel={() => setIsConfirming(false)} />
+    </>
+  );
+}
+
+function LiveRoute({ insets }: { insets: MapInsets }): ReactElement | null {
+  const route = useWalkRecorder(({ walk }) => walk?.route);
+  return route ? <RouteView sections={route} isLive insets={insets} className="flex-1" /> : null;
+}
