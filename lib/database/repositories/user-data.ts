@@ -1,0 +1,38 @@
+import { inArray } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import type { Session } from '../database';
+import { dailyActivity, hourlySteps } from '../schema/activity';
+import { installations, planDays, plans, segments } from '../schema/plans';
+import { profiles } from '../schema/profile';
+import { reminders } from '../schema/reminders';
+import { routePoints, walks } from '../schema/walks';
+import { waterEntries } from '../schema/water';
+import { weightEntries } from '../schema/weight';
+
+/**
+ * The tables that a backup holds and that restoring and erasing replace, parents first.
+ * Only the purchase tables are left out.
+ */
+export const USER_DATA_TABLES: readonly SQLiteTable[] = [
+  profiles,
+  installations,
+  reminders,
+  dailyActivity,
+  hourlySteps,
+  waterEntries,
+  weightEntries,
+  plans,
+  planDays,
+  segments,
+  walks,
+  routePoints,
+];
+
+export async function deleteUserData(session: Session): Promise<void> {
+  for (const table of [...USER_DATA_TABLES].reverse()) await session.delete(table);
+}
+
+export async function hasUnfinishedWalk(session: Session): Promise<boolean> {
+  return (await session.$count(walks, inArray(walks.status, ['recording', 'paused']))) > 0;
+}
