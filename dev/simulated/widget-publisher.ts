@@ -1,4 +1,5 @@
-import type { WidgetPublisher, WidgetSnapshot } from '@/lib/device/widget/widget-publisher';
+import type { WidgetSnapshot } from '@/domain/widget/snapshot';
+import type { WidgetPublisher } from '@/lib/device/widget/widget-publisher';
 
 export class SimulatedWidgetPublisher implements WidgetPublisher {
   readonly publishedSnapshots: (WidgetSnapshot | null)[] = [];

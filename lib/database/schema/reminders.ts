@@ -1,10 +1,10 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import { REMINDER_KINDS } from '@/domain/reminders/reminder';
+
 export const reminders = sqliteTable('reminders', {
   id: text().primaryKey(),
-  kind: text({ enum: ['walk', 'progress', 'water', 'weighin'] })
-    .notNull()
-    .unique(),
+  kind: text({ enum: REMINDER_KINDS }).notNull().unique(),
   enabled: integer({ mode: 'boolean' }).notNull(),
   /** HH:MM. For a reminder with an interval, the start of waking hours. */
   time: text().notNull(),

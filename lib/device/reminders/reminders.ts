@@ -1,20 +1,9 @@
 import type { PermissionState } from '@/domain/profile';
+import type { ScheduledReminder } from '@/domain/reminders/notification';
 
 import type { Unsubscribe } from '../../emitter';
 
-export type ReminderTrigger =
-  | { type: 'once'; atMs: number }
-  | { type: 'daily'; hour: number; minute: number }
-  | { type: 'weekly'; weekday: number; hour: number; minute: number };
-
-export interface ScheduledReminder {
-  id: string;
-  title: string;
-  body: string;
-  /** The route that a tap opens. */
-  path: string;
-  trigger: ReminderTrigger;
-}
+export type { ScheduledReminder };
 
 /** Local notifications. */
 export interface Reminders {
@@ -24,6 +13,8 @@ export interface Reminders {
   schedule(reminder: ScheduledReminder): Promise<void>;
   cancel(id: string): Promise<void>;
   listPendingIds(): Promise<string[]>;
-  /** Reports the path of each tapped notification, including the one that launched the app. */
+  /** Removes the notifications that the system has already shown. */
+  dismissDelivered(): Promise<void>;
+  /** Reports the path of each tapped notification once, including the one that launched the app. */
   watchTaps(listener: (path: string) => void): Unsubscribe;
 }

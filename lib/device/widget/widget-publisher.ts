@@ -1,6 +1,4 @@
-export interface WidgetSnapshot {
-  date: string;
-}
+import type { WidgetSnapshot } from '@/domain/widget/snapshot';
 
 export interface WidgetPublisher {
   /** Publishes `snapshot` to the home-screen widget; null clears it. */
