@@ -1,0 +1,78 @@
+import { captureScreen, expect, openApp, test } from '../preview';
+
+function addSteps(page, stepCount) {
+  return page.evaluate((count) => window.paceful.phone.stepSensor.addSteps(count), stepCount);
+}
+
+function setPermissions(page, motion, health) {
+  return page.evaluate(
+    (permissions) => {
+      const { stepSensor, healthStore, lifecycle } = window.paceful.phone;
+      stepSensor.setPermission(permissions.motion);
+      healthStore.setPermission(permissions.health);
+      lifecycle.reopenApp();
+    },
+    { motion, health },
+  );
+}
+
+test('Home on the first day', async ({ page }) => {
+  await openApp(page);
+  await expect(page.getByText('0 steps today')).toBeVisible();
+  await captureScreen(page, 'home-empty');
+
+  await addSteps(page, 1165);
+  await expect(page.getByTestId('goal-ring-value')).toHaveText('1,165');
+  await captureScreen(page, 'home-no-plan');
+
+  await setPermissions(page, 'denied', 'denied');
+  await expect(page.getByRole('button', { name: 'Enable motion access' })).toBeVisible();
+  await captureScreen(page, 'home-motion-denied');
+
+  await setPermissions(page, 'unavailable', 'denied');
+  await expect(page.getByRole('button', { name: 'Connect health data' })).toBeVisible();
+  await captureScreen(page, 'home-no-sensor');
+});
+
+test('Home with a history', async ({ page }) => {
+  await openApp(page, { dayCount: 14 });
+  const ring = page.getByTestId('goal-ring');
+  await expect(page.getByRole('button', { name: 'Streak, 5 days' })).toBeVisible();
+  await captureScreen(page, 'home-filled');
+
+  await ring.click();
+  await page.getByRole('button', { name: /^Friday/ }).click();
+  await expect(page.getByText(/^Friday · .* km$/)).toBeVisible();
+  await captureScreen(page, 'home-distance');
+
+  await ring.click();
+  await page.getByRole('button', { name: /^Friday/ }).click();
+  await page.getByRole('button', { name: 'Pause tracking' }).click();
+  await expect(page.getByText('Live tracking is paused')).toBeVisible();
+  await captureScreen(page, 'home-paused');
+});
+
+test('Home past the goal', async ({ page }) => {
+  await openApp(page, { dayCount: 14, profile: { units: 'imperial' } });
+  await expect(page.getByTestId('goal-ring-value')).toHaveText('6,240');
+  await addSteps(page, 4000);
+  await expect(page.getByTestId('confetti')).toBeAttached();
+  await captureScreen(page, 'home-goal-reached');
+
+  await addSteps(page, 100_000);
+  await expect(page.getByTestId('goal-ring-value')).toHaveText('110,240');
+  await captureScreen(page, 'home-six-digits');
+});
+
+test('Home when the week cannot be read', async ({ page }) => {
+  await openApp(page);
+  await expect(page.getByText('0 steps today')).toBeVisible();
+  await page.evaluate(() => {
+    const { phone, databaseFaults } = window.paceful;
+    databaseFaults.state.fault = 'read';
+    phone.clock.advance(24 * 60 * 60 * 1000);
+    phone.lifecycle.reopenApp();
+  });
+  await expect(page.getByRole('button', { name: 'Try again' }).first()).toBeVisible();
+  await captureScreen(page, 'home-error');
+});
