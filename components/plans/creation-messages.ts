@@ -16,7 +16,7 @@ export const OFFLINE_MESSAGE: CreationMessage = {
 };
 
 const FAILURE_CAUSES: Record<Exclude<CreationFailure, 'offline'>, string> = {
-  'invalid-reply': "Your coach's plan didn't pass our checks.",
+  'invalid-reply': 'Your coach sent an incomplete plan.',
   'error-status': 'Something went wrong on our side.',
   'no-reply': "Your coach didn't answer.",
   'rate-limited': 'Your coach has had too many requests, so give it a while.',

@@ -41,7 +41,7 @@ function PastPlan({ plan }: { plan: Plan }): ReactElement {
       <WeekCard
         plan={plan}
         title={plan.status === 'completed' ? 'Completed' : 'Not finished'}
-        message={`You finished ${countDays(plan.days, 'done')} of ${PLAN_DAY_COUNT} days and skipped ${countDays(plan.days, 'skipped') || 'none'}.`}
+        message={`You finished ${countDays(plan.days, 'done')} of ${PLAN_DAY_COUNT} days.`}
       />
       <DayList plan={plan} />
     </>

@@ -9,7 +9,9 @@ import { useEntitlement } from '@/hooks/use-entitlement';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useWalkRecorder } from '@/hooks/use-walk-recorder';
 
-/** Reserves room for a banner. Renders nothing with Premium, during a walk or without a vendor. */
+const BANNER_HEIGHT = 60;
+
+/** Reserves space for a banner. Renders nothing with Premium, during a walk or without a vendor. */
 export function AdSlot(): ReactElement | null {
   const { AdBanner } = useServices();
   const { adsEnabled } = useEntitlement();
@@ -25,12 +27,15 @@ export function AdSlot(): ReactElement | null {
         </Text>
         <Button label="Remove ads" variant="text" onPress={() => router.push('/paywall')} />
       </View>
-      <View className="min-h-[60px] justify-center overflow-hidden rounded-field bg-fill">
+      <View
+        className="justify-center overflow-hidden rounded-field bg-fill"
+        style={{ minHeight: BANNER_HEIGHT }}
+      >
         {isOnline ? (
           <AdBanner />
         ) : (
           <Text variant="small" color="muted" className="text-center">
-            No ads while you&apos;re offline
+            Ads need a connection
           </Text>
         )}
       </View>

@@ -25,7 +25,7 @@ export function PaywallScreen(): ReactElement {
       icon="star"
       color="success"
       title="You have Premium"
-      message="Create as many plans as you like, with no ads."
+      message="Enjoy unlimited plans and no ads."
       action={{ label: 'Done', onPress: navigateBack }}
     />
   );

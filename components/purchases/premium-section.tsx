@@ -30,7 +30,7 @@ export function PremiumSection(): ReactElement {
   return (
     <ListGroup
       title="Premium"
-      footnote={premium ? "Change or cancel Premium in your phone's app store." : undefined}
+      footnote={premium ? 'Change or cancel it in your app store.' : undefined}
     >
       {premium ? (
         <ListRow

@@ -55,7 +55,7 @@ export const PURCHASE_MESSAGES: Record<PurchaseProblem, PurchaseMessage> = {
   'nothing-to-restore': {
     tone: 'info',
     title: 'Nothing to restore',
-    message: 'This store account has no active Premium or undelivered plans.',
+    message: 'We found no active purchases for this store account.',
   },
   unsaved: {
     tone: 'error',

@@ -69,7 +69,7 @@ test('the current plan, its days and past plans can be opened', async ({ page })
   await getButton(page, 'Back').click();
 
   await getButton(page, /^Week 1/).click();
-  await expect(page.getByText('You finished 6 of 7 days and skipped 1.')).toBeVisible();
+  await expect(page.getByText('You finished 6 of 7 days.')).toBeVisible();
   await captureScreen(page, 'plans-past');
   await navigateTo(page, '/plan-day/unknown');
   await expect(page.getByText("This plan isn't here")).toBeVisible();
@@ -95,6 +95,6 @@ test('a completed week is celebrated and leads to the next plan', async ({ page 
   await captureScreen(page, 'plans-completed');
 
   await getButton(page, 'Plan next week').click();
-  await expect(page.getByText(/We suggest level/)).toBeVisible();
+  await expect(page.getByText(/suggest level/)).toBeVisible();
   await captureScreen(page, 'plans-new-suggested');
 });

@@ -74,7 +74,7 @@ function LevelCard({ newPlan }: { newPlan: NewPlanState }): ReactElement {
       {suggestion && (
         <LevelHint
           icon="footsteps"
-          text={`We suggest level ${suggestion.level}: you average ${formatter.formatNumber(suggestion.averageSteps)} steps a day.`}
+          text={`Your ${formatter.formatNumber(suggestion.averageSteps)} steps a day suggest level ${suggestion.level}.`}
         />
       )}
       {currentPlan && currentPlan.level !== choice.level && (
