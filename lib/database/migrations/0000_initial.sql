@@ -109,6 +109,15 @@ CREATE TABLE `reminders` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `reminders_kind_unique` ON `reminders` (`kind`);--> statement-breakpoint
+CREATE TABLE `segment_skips` (
+	`walk_id` text NOT NULL,
+	`segment_id` text NOT NULL,
+	`active_sec` integer NOT NULL,
+	PRIMARY KEY(`walk_id`, `segment_id`),
+	FOREIGN KEY (`walk_id`) REFERENCES `walks`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`segment_id`) REFERENCES `segments`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `route_points` (
 	`walk_id` text NOT NULL,
 	`timestamp_ms` integer NOT NULL,
