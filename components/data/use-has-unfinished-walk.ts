@@ -1,5 +1,5 @@
 import { useDatabaseQuery } from '@/hooks/use-database-query';
-import { hasUnfinishedWalk } from '@/lib/database/repositories/user-data';
+import { findUnfinishedWalk } from '@/lib/database/repositories/walks';
 import { walks } from '@/lib/database/schema/walks';
 
 /** Backing up, restoring and erasing lock the database, which a walk must keep saving to. */
@@ -7,7 +7,7 @@ export function useHasUnfinishedWalk(): boolean {
   const { data } = useDatabaseQuery({
     queryKey: ['has-unfinished-walk'],
     tables: [walks],
-    read: hasUnfinishedWalk,
+    read: async (session) => (await findUnfinishedWalk(session)) !== null,
   });
   return data ?? false;
 }

@@ -1,18 +1,23 @@
-import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import { type ReactElement, use } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { IconBadge } from '@/components/ui/icon-badge';
 import { Screen } from '@/components/ui/screen';
-import { StackHeader } from '@/components/ui/stack-header';
+import { navigateBack, StackHeader } from '@/components/ui/stack-header';
 import { Text } from '@/components/ui/text';
+import { ProfileContext } from '@/contexts/profile-context';
 
 import { POLICY_SECTIONS, type PolicySection } from './privacy-policy';
 
 /** Also shown before onboarding, and by Health Connect's permission screens. */
 export function PrivacyScreen(): ReactElement {
+  const hasProfile = use(ProfileContext) !== null;
+  // Home, where `navigateBack` goes without a history, is closed until a profile exists.
+  const goBack = hasProfile ? navigateBack : () => router.dismissTo('/onboarding');
   return (
-    <Screen header={<StackHeader title="Privacy policy" />}>
+    <Screen header={<StackHeader title="Privacy policy" onNavigate={goBack} />}>
       <View className="items-center gap-2 pb-3 pt-2">
         <IconBadge icon="shield-checkmark" color="success" size={72} />
         <Text variant="title" isHeader className="mt-1 text-center">

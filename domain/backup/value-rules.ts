@@ -2,9 +2,9 @@ import { isValid } from 'date-fns/isValid';
 
 import { parseDateKey } from '../date-keys';
 import { INPUT_LIMITS, type Limits } from '../input/limits';
-import type { ColumnSpec, ColumnType } from './backup-format';
+import { type ColumnSpec, type ColumnType, isJsonObject } from './backup-format';
 
-export const TIMESTAMP_LIMITS: Limits = { min: 0, max: Date.UTC(2200, 0, 1) };
+const TIMESTAMP_LIMITS: Limits = { min: 0, max: Date.UTC(2200, 0, 1) };
 const DEFAULT_LIMITS: Limits = { min: 0, max: Number.MAX_SAFE_INTEGER };
 const STEP_LIMITS: Limits = { min: 0, max: 100_000_000 };
 
@@ -30,7 +30,8 @@ export const TEXT_RULES: Record<string, (text: string) => boolean> = {
   date: isDateKey,
   time: isClockTime,
   endTime: isClockTime,
-  skippedSegmentIds: isJsonStringArray,
+  skippedSegmentIds: (text) => isJsonArrayOf(text, (id) => typeof id === 'string'),
+  thumbnailRoute: (text) => isJsonArrayOf(text, (section) => isArrayOf(section, isCoordinate)),
 };
 
 const TYPE_CHECKS: Record<ColumnType, (value: unknown) => boolean> = {
@@ -52,11 +53,11 @@ export function getNumberLimits(columnName: string): Limits {
 /** Returns a function that gives the problem of a value in `column`, or null when it is valid. */
 export function createValueCheck(column: ColumnSpec): ValueCheck {
   const hasType = TYPE_CHECKS[column.type];
-  const { min, max } = getNumberLimits(column.name);
+  const limits = getNumberLimits(column.name);
   const textRule = TEXT_RULES[column.name];
 
   function isPossible(value: unknown): boolean {
-    if (typeof value === 'number') return value >= min && value <= max;
+    if (typeof value === 'number') return isWithin(value, limits);
     return column.enumValues?.includes(String(value)) ?? textRule?.(String(value)) ?? true;
   }
 
@@ -75,11 +76,26 @@ function isClockTime(text: string): boolean {
   return /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
 }
 
-function isJsonStringArray(text: string): boolean {
+function isJsonArrayOf(text: string, isItem: (item: unknown) => boolean): boolean {
   try {
-    const value: unknown = JSON.parse(text);
-    return Array.isArray(value) && value.every((item) => typeof item === 'string');
+    return isArrayOf(JSON.parse(text), isItem);
   } catch {
     return false;
   }
+}
+
+function isArrayOf(value: unknown, isItem: (item: unknown) => boolean): boolean {
+  return Array.isArray(value) && value.every(isItem);
+}
+
+function isCoordinate(value: unknown): boolean {
+  return (
+    isJsonObject(value) &&
+    isWithin(value.latitude, getNumberLimits('latitude')) &&
+    isWithin(value.longitude, getNumberLimits('longitude'))
+  );
+}
+
+function isWithin(value: unknown, { min, max }: Limits): boolean {
+  return typeof value === 'number' && value >= min && value <= max;
 }

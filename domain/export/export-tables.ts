@@ -1,5 +1,4 @@
-import { lightFormat } from 'date-fns/lightFormat';
-
+import { toClockTime } from '../clock-time';
 import { toDateKey } from '../date-keys';
 import type { UnitSystem } from '../locale';
 import type { Metric } from '../metrics';
@@ -63,7 +62,7 @@ export const DAY_COLUMNS: ExportColumn<ExportedDay>[] = [
 
 export const WALK_COLUMNS: ExportColumn<ExportedWalk>[] = [
   defineColumn('Date', (walk) => toDateKey(walk.startedAtMs)),
-  defineColumn('Start time', (walk) => formatClockTime(walk.startedAtMs)),
+  defineColumn('Start time', (walk) => toClockTime(walk.startedAtMs)),
   defineColumn('Type', (walk) => walk.type),
   defineColumn('Duration (min)', (walk) => roundToDigits(walk.durationSec / 60, 2)),
   ...TOTALS_COLUMNS,
@@ -72,7 +71,7 @@ export const WALK_COLUMNS: ExportColumn<ExportedWalk>[] = [
 
 export const WATER_COLUMNS: ExportColumn<ExportedWater>[] = [
   defineColumn('Date', (entry) => entry.date),
-  defineColumn('Time', (entry) => formatClockTime(entry.atMs)),
+  defineColumn('Time', (entry) => toClockTime(entry.atMs)),
   defineUnitColumn('Amount', 'water', (entry) => entry.ml),
 ];
 
@@ -107,8 +106,4 @@ function defineUnitColumn<Row>(
     getTitle: (units) => `${title} (${getDisplayUnit(metric, units).label})`,
     getCell: (row, units) => toDisplayValue(metric, getStoredValue(row), units),
   };
-}
-
-function formatClockTime(timeMs: number): string {
-  return lightFormat(timeMs, 'HH:mm');
 }

@@ -2,6 +2,7 @@ import { vacuumDatabase } from '../database/repositories/table-rows';
 import { deleteUserData } from '../database/repositories/user-data';
 import type { Reminders } from '../device/reminders/reminders';
 import type { KeyValueStorage } from '../device/system';
+import { deliverUnsavedVideoCredit } from '../purchases/deliver-purchases';
 import { runWhileStopped } from '../runtime/run-while-stopped';
 import type { Runtime } from '../runtime/runtime';
 
@@ -16,7 +17,8 @@ export async function eraseAllData(runtime: Runtime): Promise<void> {
       cancelNotifications(services.reminders),
       services.widgetPublisher.publish(null),
       services.files.deleteTemporaryFiles(),
-      clearStorage(services.storage),
+      // An earned credit may still be waiting in the storage.
+      deliverUnsavedVideoCredit(runtime).then(() => clearStorage(services.storage)),
     ]);
     await database.write(deleteUserData);
     return storeResults;

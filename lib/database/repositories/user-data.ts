@@ -1,4 +1,3 @@
-import { inArray } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Session } from '../database';
@@ -6,7 +5,7 @@ import { dailyActivity, hourlySteps } from '../schema/activity';
 import { installations, planDays, plans, segments } from '../schema/plans';
 import { profiles } from '../schema/profile';
 import { reminders } from '../schema/reminders';
-import { routePoints, walks } from '../schema/walks';
+import { routePoints, walkIntervals, walks, walkSteps } from '../schema/walks';
 import { waterEntries } from '../schema/water';
 import { weightEntries } from '../schema/weight';
 
@@ -26,13 +25,11 @@ export const USER_DATA_TABLES: readonly SQLiteTable[] = [
   planDays,
   segments,
   walks,
+  walkIntervals,
+  walkSteps,
   routePoints,
 ];
 
 export async function deleteUserData(session: Session): Promise<void> {
   for (const table of [...USER_DATA_TABLES].reverse()) await session.delete(table);
-}
-
-export async function hasUnfinishedWalk(session: Session): Promise<boolean> {
-  return (await session.$count(walks, inArray(walks.status, ['recording', 'paused']))) > 0;
 }

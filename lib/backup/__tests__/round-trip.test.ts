@@ -1,0 +1,96 @@
+import fc from 'fast-check';
+
+import { loadSampleData } from '@/dev/sample-data/load-sample-data';
+import { getNumberLimits } from '@/domain/backup/value-rules';
+import { backUpToText, createIdleRuntime, restoreContent } from '@/test/backup-helpers';
+import { readAllRows } from '@/test/database-rows';
+
+import { createRowInserter } from '../../database/repositories/table-rows';
+import { deleteUserData } from '../../database/repositories/user-data';
+import { eraseAllData } from '../../erase/erase-all-data';
+import { BACKUP_TABLES } from '../backup-tables';
+
+const dateArbitrary = fc
+  .date({ min: new Date('2000-01-01'), max: new Date('2100-01-01'), noInvalidDate: true })
+  .map((date) => date.toISOString());
+const clockTimeArbitrary = dateArbitrary.map((text) => text.slice(11, 16));
+const TEXT_ARBITRARIES = {
+  date: dateArbitrary.map((text) => text.slice(0, 10)),
+  time: clockTimeArbitrary,
+  endTime: clockTimeArbitrary,
+  thumbnailRoute: fc
+    .array(fc.array(fc.record({ latitude: fc.nat(90), longitude: fc.nat(180) })), { maxLength: 3 })
+    .map((sections) => JSON.stringify(sections)),
+  skippedSegmentIds: fc.array(fc.string()).map((ids) => JSON.stringify(ids)),
+};
+const freeTextArbitrary = fc.oneof(fc.string(), fc.string({ unit: 'grapheme' }), fc.lorem());
+
+function createValueArbitrary({ name, type, enumValues, reference }) {
+  const { min, max } = getNumberLimits(name);
+  // A reference is generated as an index into the rows of the parent table.
+  if (reference) return fc.nat();
+  if (enumValues) return fc.constantFrom(...enumValues);
+  if (type === 'boolean') return fc.constantFrom(0, 1);
+  if (type === 'integer') return fc.bigInt({ min: BigInt(min), max: BigInt(max) }).map(Number);
+  if (type === 'real') return fc.double({ min, max, noNaN: true }).map((value) => value + 0);
+  return TEXT_ARBITRARIES[name] ?? freeTextArbitrary;
+}
+
+function createRowsArbitrary({ columns, isSingleton }) {
+  const values = columns.map((column) =>
+    column.isNullable ? fc.option(createValueArbitrary(column)) : createValueArbitrary(column),
+  );
+  return fc.array(fc.tuple(...values), { minLength: 1, maxLength: isSingleton ? 1 : 12 });
+}
+
+async function resolveReferences(session, table, rows) {
+  for (const [index, { reference }] of table.columns.entries()) {
+    if (!reference) continue;
+    const { schema } = BACKUP_TABLES.find(({ name }) => name === reference.tableName);
+    const parents = await session.select({ key: schema[reference.columnName] }).from(schema);
+    rows = rows.map((row) =>
+      row[index] === null ? row : row.with(index, parents[row[index] % parents.length].key),
+    );
+  }
+  return rows;
+}
+
+test('backup then restore returns the same rows', async () => {
+  const source = await createIdleRuntime();
+  const target = await createIdleRuntime();
+  const databaseArbitrary = fc.tuple(...BACKUP_TABLES.map(createRowsArbitrary));
+
+  await fc.assert(
+    fc.asyncProperty(databaseArbitrary, async (rowsByTable) => {
+      await source.runtime.database.write(async (session) => {
+        await deleteUserData(session);
+        for (const [index, table] of BACKUP_TABLES.entries()) {
+          const rows = await resolveReferences(session, table, rowsByTable[index]);
+          await createRowInserter(session, table.schema)(rows);
+        }
+      });
+
+      await restoreContent(target, await backUpToText(source));
+
+      expect(await readAllRows(target.phone)).toEqual(await readAllRows(source.phone));
+    }),
+    { numRuns: 40 },
+  );
+});
+
+test('field case 21: back up, erase and restore twice; a truncated file changes nothing', async () => {
+  const app = await createIdleRuntime();
+  await loadSampleData(app.runtime, { dayCount: 14 });
+  const expected = await readAllRows(app.phone);
+  const text = await backUpToText(app);
+
+  await eraseAllData(app.runtime);
+  await restoreContent(app, text);
+  await restoreContent(app, text);
+  expect(await readAllRows(app.phone)).toEqual(expected);
+
+  await expect(restoreContent(app, text.slice(0, -100))).rejects.toMatchObject({
+    problem: 'truncated',
+  });
+  expect(await readAllRows(app.phone)).toEqual(expected);
+});
