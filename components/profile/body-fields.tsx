@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { Columns } from '@/components/ui/columns';
 import { FormTextField } from '@/components/ui/form-text-field';
 import type { BodyText, BodyValues } from '@/domain/input/body-form';
 import { getFieldUnit } from '@/domain/input/fields';
@@ -22,22 +23,24 @@ export function BodyFields({ control, units, focusedField }: BodyFieldsProps): R
   return (
     <View className="gap-4">
       <HeightField control={control} units={units} autoFocus={focusedField === 'heightCm'} />
-      <FormTextField
-        control={control}
-        name="weightKg"
-        label="Weight"
-        unit={getFieldUnit('weightKg', units).label}
-        inputMode="decimal"
-        autoFocus={focusedField === 'weightKg'}
-      />
-      <FormTextField
-        control={control}
-        name="ageYears"
-        label="Age"
-        unit={getFieldUnit('ageYears', units).label}
-        inputMode="numeric"
-        autoFocus={focusedField === 'ageYears'}
-      />
+      <Columns>
+        <FormTextField
+          control={control}
+          name="weightKg"
+          label="Weight"
+          unit={getFieldUnit('weightKg', units).label}
+          inputMode="decimal"
+          autoFocus={focusedField === 'weightKg'}
+        />
+        <FormTextField
+          control={control}
+          name="ageYears"
+          label="Age"
+          unit={getFieldUnit('ageYears', units).label}
+          inputMode="numeric"
+          autoFocus={focusedField === 'ageYears'}
+        />
+      </Columns>
       <SexField control={control} />
     </View>
   );

@@ -50,11 +50,11 @@ export function HeightField({ control, units, autoFocus }: HeightFieldProps): Re
         <TextField
           {...getInputProps('feet')}
           ref={ref}
-          label="Height in feet"
+          label="Height (feet)"
           unit="ft"
           autoFocus={autoFocus}
         />
-        <TextField {...getInputProps('inches')} label="And inches" unit="in" />
+        <TextField {...getInputProps('inches')} label="Height (inches)" unit="in" />
       </Columns>
       {error?.message && <FieldError message={error.message} />}
     </View>

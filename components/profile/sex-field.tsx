@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useImperativeHandle } from 'react';
 import { type Control, useController } from 'react-hook-form';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { FieldError } from '@/components/ui/field-error';
@@ -16,6 +16,9 @@ interface SexFieldProps {
 
 export function SexField({ control }: SexFieldProps): ReactElement {
   const { field, fieldState } = useController({ control, name: 'sex' });
+  // The form focuses its first invalid field. The keyboard would cover this one and its message.
+  useImperativeHandle(field.ref, () => ({ focus: () => Keyboard.dismiss() }));
+
   return (
     <View className="gap-1.5">
       <Text variant="small" weight="semibold">
@@ -28,7 +31,7 @@ export function SexField({ control }: SexFieldProps): ReactElement {
             label={SEX_LABELS[sex]}
             isSelected={field.value === sex}
             onPress={() => field.onChange(sex)}
-            className="grow"
+            className="grow basis-20"
           />
         ))}
       </View>

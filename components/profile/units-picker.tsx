@@ -7,8 +7,8 @@ import { UNIT_SYSTEMS, type UnitSystem } from '@/domain/locale';
 import { UNIT_SYSTEM_LABELS } from './labels';
 
 const EXAMPLES: Record<UnitSystem, string> = {
-  metric: 'Kilometres, kilograms and millilitres',
-  imperial: 'Miles, pounds and fluid ounces',
+  metric: 'Kilometres, kilograms, litres',
+  imperial: 'Miles, pounds, fluid ounces',
 };
 
 interface UnitsPickerProps {

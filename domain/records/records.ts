@@ -1,11 +1,5 @@
 import type { DateKey } from '../time';
 
-/** An inclusive range of dates. */
-interface DateSpan {
-  firstDate: DateKey;
-  lastDate: DateKey;
-}
-
 export interface LifetimeTotals {
   steps: number;
   distanceM: number;
@@ -16,8 +10,8 @@ export interface LifetimeTotals {
 
 /** Each record is null until something qualifies. In a tie, the earliest holds the record. */
 export interface PersonalBests {
-  longestStreak: (DateSpan & { dayCount: number }) | null;
+  longestStreak: { firstDate: DateKey; dayCount: number } | null;
   bestDay: { date: DateKey; steps: number } | null;
-  bestWeek: (DateSpan & { steps: number }) | null;
+  bestWeek: { firstDate: DateKey; steps: number } | null;
   longestWalk: { id: string; startedAtMs: number; distanceM: number } | null;
 }

@@ -1,6 +1,4 @@
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
-
+import { combineDateAndTime, toClockTime } from '../clock-time';
 import { toDateKey } from '../date-keys';
 import type { DateKey } from '../time';
 
@@ -14,11 +12,6 @@ export interface WaterEntry {
 /** An entry being edited. One that is not saved yet has no amount. */
 export type WaterEntryDraft = Omit<WaterEntry, 'ml'> & { ml?: number };
 
-/** Returns the local time of `timeMs` in the form HH:MM. */
-export function toClockTime(timeMs: number): string {
-  return lightFormat(timeMs, 'HH:mm');
-}
-
 /** Returns the timestamp of a new entry on `date`: `nowMs`, or its clock time on an earlier day. */
 export function getNewEntryTimeMs(date: DateKey, nowMs: number): number {
   return date === toDateKey(nowMs) ? nowMs : combineDateAndTime(date, toClockTime(nowMs));
@@ -31,8 +24,4 @@ export function getEditedEntryTimeMs(
 ): number {
   const isUnchanged = clockTime === toClockTime(entry.atMs);
   return isUnchanged ? entry.atMs : combineDateAndTime(entry.date, clockTime);
-}
-
-function combineDateAndTime(date: DateKey, clockTime: string): number {
-  return parseISO(`${date}T${clockTime}`).getTime();
 }

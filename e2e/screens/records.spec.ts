@@ -25,6 +25,9 @@ test('two months of records', async ({ page }) => {
   await page.getByRole('heading', { name: 'Personal bests' }).waitFor();
   await captureScreen(page, 'records-filled');
 
-  await page.getByText(/^Since /).scrollIntoViewIfNeeded();
+  await page.getByText(/goal days since/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'records-all-time');
+
+  await page.getByRole('button', { name: /^Longest walk/ }).click();
+  await expect(page).toHaveURL(/\/summary\//);
 });

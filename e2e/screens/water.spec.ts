@@ -28,6 +28,7 @@ test('logging, correcting and reaching the goal', async ({ page }) => {
   await page.getByLabel('Amount', { exact: true }).fill('1000');
   await pressButton(page, 'Add');
   await expect(page.getByText(/You reached your water goal/)).toBeVisible();
+  await expect(page.getByTestId('water-total')).toHaveText('2,000');
   await captureScreen(page, 'water-goal');
 });
 
@@ -38,11 +39,12 @@ test('loading, error and an earlier day in fluid ounces', async ({ page }) => {
   await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
   await captureScreen(page, 'water-loading');
   await setDatabaseFault(page, 'none');
+  await page.getByTestId('water-total').waitFor();
 
   await pressButton(page, 'Choose a day');
   await captureScreen(page, 'water-calendar');
   await page.getByRole('button', { name: /\b7\b.*2027/ }).click();
-  await expect(page.getByRole('heading', { name: '7 Jan' })).toBeVisible({ timeout: 15_000 });
+  await expect(page.getByRole('heading', { name: '7 Jan' })).toBeVisible();
   await captureScreen(page, 'water-earlier-day');
 
   await setDatabaseFault(page, 'read');

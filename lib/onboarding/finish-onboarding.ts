@@ -3,15 +3,20 @@ import { getBirthYear } from '@/domain/input/body-form';
 
 import { saveWeight } from '../body/save-weight';
 import { findProfile, insertProfile } from '../database/repositories/profile';
+import { updateReminder } from '../database/repositories/reminders';
 import type { Runtime } from '../runtime/runtime';
 import { getBodyValues, getGoalsSchema, type OnboardingState } from './onboarding-state';
 
-/** Saves the profile and the first weight in one transaction. An existing profile is kept. */
+/**
+ * Saves the profile and the first weight in one transaction, and enables the daily walk reminder
+ * when notifications are allowed. An existing profile is kept.
+ */
 export async function finishOnboarding(runtime: Runtime, state: OnboardingState): Promise<void> {
   const { createId } = runtime.services;
   const today = runtime.today.store.getState().date;
   const { ageYears, ...body } = getBodyValues(state);
   const goals = getGoalsSchema(state).validateSync(state.goalsText);
+  const permissions = runtime.permissions.store.getState();
 
   await runtime.database.write(async (session) => {
     if (await findProfile(session)) return;
@@ -24,8 +29,11 @@ export async function finishOnboarding(runtime: Runtime, state: OnboardingState)
       ...body,
       ...goals,
       ...computeDefaultGoals(goals.stepGoal, body),
-      ...runtime.permissions.store.getState(),
+      ...permissions,
     });
     await saveWeight(session, { id: createId(), date: today, kg: body.weightKg }, today);
+    if (permissions.notificationPermission === 'granted') {
+      await updateReminder(session, 'walk', { enabled: true });
+    }
   });
 }

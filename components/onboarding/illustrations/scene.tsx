@@ -3,11 +3,12 @@ import { useWindowDimensions, View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { useTheme } from '@/contexts/theme-context';
+import { clampToLimits } from '@/domain/input/limits';
 import { applyOpacity, type ColorToken, OPACITY } from '@/lib/theme';
 
-/** The share of the window's height that a scene takes at most. */
-const HEIGHT_RATIO = 0.27;
-const MAX_HEIGHT = 240;
+/** In points. A scene takes the window's height minus `CONTENT_HEIGHT`, within these limits. */
+const HEIGHT_LIMITS = { min: 96, max: 240 };
+const CONTENT_HEIGHT = 560;
 
 const FOOTPRINT_PATH =
   'M4 -128C42 -128 60 -88 60 -46C60 -14 50 8 44 26C41 35 35 38 26 38H-26C-35 38 -41 34 -43 25C-48 4 -56 -16 -56 -48C-56 -92 -34 -128 4 -128ZM-28 60H28C37 60 42 65 42 74V84C42 110 24 128 0 128C-24 128 -42 110 -42 84V74C-42 65 -37 60 -28 60Z';
@@ -22,7 +23,7 @@ interface SceneProps {
 /** A decorative drawing on a tint of `color`. */
 export function Scene({ color, children }: SceneProps): ReactElement {
   const { colors } = useTheme();
-  const height = Math.min(MAX_HEIGHT, useWindowDimensions().height * HEIGHT_RATIO);
+  const height = clampToLimits(useWindowDimensions().height - CONTENT_HEIGHT, HEIGHT_LIMITS);
   return (
     <View
       aria-hidden

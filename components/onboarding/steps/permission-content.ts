@@ -26,8 +26,8 @@ export const PERMISSION_CONTENT: Record<PermissionKind, PermissionContent> = {
     title: 'Count every step',
     message: 'Paceful reads your phone’s motion sensor to count your steps as you walk.',
     benefits: [
-      { icon: 'footsteps', text: 'Keeps counting while the app is closed' },
-      { icon: 'battery-full', text: 'Needs no GPS, so it’s easy on your battery' },
+      { icon: 'footsteps', text: 'Counts while the app is closed' },
+      { icon: 'battery-full', text: 'Easy on your battery, with no GPS' },
       { icon: 'lock-closed', text: 'Your steps stay on this phone' },
     ],
     requestLabel: 'Allow motion access',
@@ -52,9 +52,9 @@ export const PERMISSION_CONTENT: Record<PermissionKind, PermissionContent> = {
     title: 'Get a gentle nudge',
     message: 'Paceful can remind you to walk, drink water and weigh in.',
     benefits: [
-      { icon: 'options', text: 'You choose which reminders, and when' },
-      { icon: 'checkmark-circle', text: 'They go quiet once you reach your goal' },
-      { icon: 'notifications-off', text: 'Never any marketing' },
+      { icon: 'walk', text: 'One daily walk reminder to start' },
+      { icon: 'checkmark-circle', text: 'Quiet once you reach your goal' },
+      { icon: 'options', text: 'Add or change reminders any time' },
     ],
     requestLabel: 'Allow notifications',
     unavailableMessage: 'Notifications aren’t available on this phone.',

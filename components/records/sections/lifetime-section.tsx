@@ -1,35 +1,36 @@
 import type { ReactElement } from 'react';
 
-import { ListGroup } from '@/components/ui/list-group';
-import { ListRow } from '@/components/ui/list-row';
+import { Card } from '@/components/ui/card';
+import { Divider } from '@/components/ui/list-group';
+import { SectionTitle } from '@/components/ui/section-title';
+import { Stat, StatRow } from '@/components/ui/stat';
+import { Text } from '@/components/ui/text';
 import type { LifetimeTotals } from '@/domain/records/records';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useToday } from '@/hooks/use-today';
 
 export function LifetimeSection({ totals }: { totals: LifetimeTotals }): ReactElement {
   const today = useToday();
-  const { formatMetric, formatNumber, formatShortDate } = useFormatter();
-  const rows = [
-    { icon: 'footsteps', iconColor: 'steps', title: 'Steps', total: formatNumber(totals.steps) },
-    {
-      icon: 'location',
-      iconColor: 'distance',
-      title: 'Distance',
-      total: formatMetric('distance', totals.distanceM),
-    },
-    {
-      icon: 'checkmark-circle',
-      iconColor: 'success',
-      title: 'Goal days',
-      total: formatNumber(totals.goalDayCount),
-    },
-  ] as const;
+  const { formatCount, formatMetricParts, formatNumber, formatShortDate } = useFormatter();
+  const goalDays = formatCount(totals.goalDayCount, 'goal day');
 
   return (
-    <ListGroup title="All time" footnote={`Since ${formatShortDate(totals.firstDate, today)}`}>
-      {rows.map(({ total, ...rowProps }) => (
-        <ListRow key={rowProps.title} {...rowProps} value={total} />
-      ))}
-    </ListGroup>
+    <>
+      <SectionTitle title="All time" />
+      <Card className="gap-gap">
+        <StatRow columnCount={2}>
+          <Stat label="Steps" color="steps" value={formatNumber(totals.steps)} />
+          <Stat
+            label="Distance"
+            color="distance"
+            {...formatMetricParts('distance', totals.distanceM)}
+          />
+        </StatRow>
+        <Divider />
+        <Text variant="small" color="muted" className="text-center">
+          {`${goalDays} since ${formatShortDate(totals.firstDate, today)}`}
+        </Text>
+      </Card>
+    </>
   );
 }

@@ -13,7 +13,7 @@ import { RecordCard } from './record-card';
 export function PersonalBestsSection({ bests }: { bests: PersonalBests }): ReactElement {
   const { longestStreak, bestDay, bestWeek, longestWalk } = bests;
   const today = useToday();
-  const { formatDateRange, formatMetricParts, formatNumber, formatRelativeDate } = useFormatter();
+  const { formatMetricParts, formatNumber, formatRelativeDate, formatShortDate } = useFormatter();
 
   return (
     <>
@@ -39,7 +39,7 @@ export function PersonalBestsSection({ bests }: { bests: PersonalBests }): React
           record={
             bestWeek && {
               ...formatMetricParts('steps', bestWeek.steps),
-              caption: formatDateRange(bestWeek.firstDate, bestWeek.lastDate, today),
+              caption: `From ${formatShortDate(bestWeek.firstDate, today)}`,
             }
           }
         />
@@ -54,7 +54,7 @@ export function PersonalBestsSection({ bests }: { bests: PersonalBests }): React
             longestStreak && {
               value: formatNumber(longestStreak.dayCount),
               unit: longestStreak.dayCount === 1 ? 'day' : 'days',
-              caption: formatDateRange(longestStreak.firstDate, longestStreak.lastDate, today),
+              caption: `From ${formatShortDate(longestStreak.firstDate, today)}`,
             }
           }
         />

@@ -64,7 +64,7 @@ export function GoalSheet({ field, isOpen, onClose }: GoalSheetProps): ReactElem
         <ListGroup>
           <SwitchRow
             title="Match other goals"
-            subtitle="Sets distance and calories to suit"
+            subtitle="Updates distance and calories"
             value={shouldDeriveGoals}
             onValueChange={setShouldDeriveGoals}
           />

@@ -4,12 +4,12 @@ import { HEALTH_STORE_NAME } from '@/components/profile/health-store-name';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
+import { useLocationActions } from '@/components/walk/use-location-actions';
 import type { PermissionState } from '@/domain/profile';
 import { usePermission } from '@/hooks/use-permission';
+import { useWalkRecorder } from '@/hooks/use-walk-recorder';
 import type { LocationAccess } from '@/lib/device/location/location-tracker';
 import type { PermissionKind } from '@/lib/permissions/permission-tracker';
-
-import { useLocationAccess } from '../use-location-access';
 
 interface AccessStatus {
   text: string;
@@ -23,7 +23,7 @@ const STATUSES: Record<PermissionState | LocationAccess, AccessStatus> = {
   requested: { text: 'Managed in the Health app' },
   unknown: { text: 'Off. Tap to allow.' },
   denied: { text: 'Not allowed. Tap to turn on.', mark: 'warning' },
-  approximate: { text: 'Approximate. Tap to turn on precise location.', mark: 'warning' },
+  approximate: { text: 'Approximate. Tap to make precise.', mark: 'warning' },
   servicesOff: { text: 'Turn on location in your phone’s settings.', mark: 'warning' },
   unavailable: { text: 'Not available on this phone' },
 };
@@ -66,12 +66,14 @@ function PermissionRow({ kind, ...rowProps }: RowProps & { kind: PermissionKind 
 }
 
 function LocationRow(): ReactElement {
-  const { access, enable } = useLocationAccess();
+  const access = useWalkRecorder((state) => state.locationAccess);
+  const { prompt, settings } = useLocationActions();
+  const enable = access === 'unknown' ? prompt : settings;
   return (
     <AccessRow
       icon="navigate-outline"
       title="Location"
-      status={access ? STATUSES[access] : { text: 'Checking…' }}
+      status={STATUSES[access]}
       onPress={() => enable.run()}
     />
   );

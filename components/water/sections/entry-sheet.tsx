@@ -9,11 +9,11 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { useServices } from '@/contexts/runtime-context';
+import { toClockTime } from '@/domain/clock-time';
 import { getFieldUnit } from '@/domain/input/fields';
 import { createEntrySchema } from '@/domain/water/entry-schema';
 import {
   getEditedEntryTimeMs,
-  toClockTime,
   type WaterEntry,
   type WaterEntryDraft,
 } from '@/domain/water/water-entry';

@@ -48,7 +48,6 @@ async function findLongestStreak(session: Session): Promise<PersonalBests['longe
     .select({
       dayCount: count(),
       firstDate: sql<DateKey>`min(${goalDays.date})`,
-      lastDate: sql<DateKey>`max(${goalDays.date})`,
     })
     .from(goalDays)
     .groupBy(sql`${goalDays.streakKey}`)
@@ -72,17 +71,13 @@ async function findBestWeek(
   firstWeekday: Weekday,
 ): Promise<PersonalBests['bestWeek']> {
   // SQLite's "weekday N" modifier advances to the next such weekday, or stays on it.
-  const lastDate = sql<DateKey>`date(${date}, ${`weekday ${(firstWeekday + 6) % 7}`})`;
+  const weekStart = sql<DateKey>`date(${date}, '-6 days', ${`weekday ${firstWeekday}`})`;
   const [week] = await session
-    .select({
-      firstDate: sql<DateKey>`date(${lastDate}, '-6 days')`,
-      lastDate: lastDate.as('last_date'),
-      steps: sql<number>`total(${steps})`,
-    })
+    .select({ firstDate: weekStart.as('first_date'), steps: sql<number>`total(${steps})` })
     .from(dailyActivity)
     .where(gt(steps, 0))
-    .groupBy((columns) => columns.lastDate)
-    .orderBy((columns) => [desc(columns.steps), asc(columns.lastDate)])
+    .groupBy((columns) => columns.firstDate)
+    .orderBy((columns) => [desc(columns.steps), asc(columns.firstDate)])
     .limit(1);
   return week ?? null;
 }
