@@ -4,10 +4,11 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { getTableName, type Table } from 'drizzle-orm';
+import type { Table } from 'drizzle-orm';
 
 import { useRuntime } from '@/contexts/runtime-context';
 import type { Session } from '@/lib/database/database';
+import { createQueryMeta } from '@/lib/runtime/query-client';
 
 interface DatabaseQueryOptions<Data, Selection> extends Pick<
   UseQueryOptions<Data, DefaultError, Selection>,
@@ -27,6 +28,6 @@ export function useDatabaseQuery<Data, Selection = Data>({
   return useQuery({
     ...options,
     queryFn: () => database.read(read),
-    meta: { tableNames: tables.map(getTableName) },
+    meta: createQueryMeta(tables),
   });
 }

@@ -1,11 +1,21 @@
 import { QueryClient } from '@tanstack/react-query';
+import { getTableName, type Table } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
 
+interface TableQueryMeta extends Record<string, unknown> {
+  tableNames: string[];
+}
+
 declare module '@tanstack/react-query' {
   interface Register {
-    queryMeta: { tableNames: string[] };
+    queryMeta: TableQueryMeta;
   }
+}
+
+/** Marks a query as a reader of `tables`. */
+export function createQueryMeta(tables: readonly Table[]): TableQueryMeta {
+  return { tableNames: tables.map(getTableName) };
 }
 
 /** Creates a cache whose queries stay fresh until a commit writes one of their tables. */

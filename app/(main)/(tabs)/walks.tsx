@@ -1,3 +1,1 @@
-export default function Route(): null {
-  return null;
-}
+export { WalksScreen as default } from '@/components/walks/walks-screen';

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/ui/card';
+import { Stat, StatRow } from '@/components/ui/stat';
+import { getAverageCadence, getAveragePace } from '@/domain/walk-history/walk-figures';
+import { useFormatter } from '@/hooks/use-formatter';
+import type { Walk } from '@/lib/database/repositories/walks';
+
+export function FiguresCard({ walk }: { walk: Walk }): ReactElement {
+  const formatter = useFormatter();
+  const pace = formatter.formatPaceParts(getAveragePace(walk));
+  return (
+    <Card>
+      <StatRow align="start">
+        <Stat label="Distance" {...formatter.formatMetricParts('distance', walk.distanceM)} />
+        <Stat label="Duration" value={formatter.formatTimer(walk.durationSec)} />
+        <Stat label={`Pace ${pace.unit}`} value={pace.value} />
+        <Stat label="Steps" value={formatter.formatNumber(walk.steps)} />
+        <Stat label="Calories" {...formatter.formatMetricParts('calories', walk.kcal)} />
+        <Stat label="Steps a minute" value={formatter.formatNumber(getAverageCadence(walk))} />
+      </StatRow>
+    </Card>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { TabHeader } from '@/components/ui/tab-header';
+import { WALK_LABELS } from '@/components/walk/walk-labels';
+import { useFormatStart } from '@/components/walks/use-format-start';
+import type { WalkSummary } from '@/lib/walk-history/load-walk-summary';
+
+interface SummaryHeaderProps {
+  summary: WalkSummary;
+  isJustFinished: boolean;
+  /** Undefined for a walk without a route. */
+  onShare: (() => void) | undefined;
+}
+
+export function SummaryHeader({
+  summary: { walk, planDay },
+  isJustFinished,
+  onShare,
+}: SummaryHeaderProps): ReactElement {
+  const start = useFormatStart()(walk.startedAtMs);
+  const { name } = WALK_LABELS[walk.type];
+  return (
+    <TabHeader
+      eyebrow={planDay ? `${start} · Day ${planDay.dayNumber} · ${planDay.theme}` : start}
+      title={isJustFinished ? `${name} done` : name}
+      actions={onShare && <IconButton icon="share-outline" label="Share route" onPress={onShare} />}
+    />
+  );
+}

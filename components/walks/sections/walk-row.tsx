@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { RouteThumbnail } from '@/components/route/route-thumbnail';
+import { Card } from '@/components/ui/card';
+import { Figure } from '@/components/ui/figure';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { WALK_LABELS } from '@/components/walk/walk-labels';
+import { getAveragePace } from '@/domain/walk-history/walk-figures';
+import { useFormatter } from '@/hooks/use-formatter';
+import type { HistoryWalk } from '@/lib/database/repositories/walk-history';
+
+import { useFormatStart } from '../use-format-start';
+
+const THUMBNAIL_SIZE = 68;
+
+export function WalkRow({ walk }: { walk: HistoryWalk }): ReactElement {
+  const formatter = useFormatter();
+  const { name, icon } = WALK_LABELS[walk.type];
+  const title = walk.theme ?? name;
+  const start = useFormatStart()(walk.startedAtMs);
+  const spokenDistance = formatter.formatSpokenMetric('distance', walk.distanceM);
+
+  return (
+    <Card
+      variant="row"
+      aria-label={`${title}, ${start}, ${spokenDistance}, ${formatter.formatSpokenTimer(walk.durationSec)}`}
+      onPress={() => router.push(`/summary/${walk.id}`)}
+      className="mb-2 flex-row items-center gap-gap"
+    >
+      <View
+        className="items-center justify-center rounded-2xl bg-distance/10"
+        style={{ width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE }}
+      >
+        {walk.thumbnailRoute.length > 0 ? (
+          <RouteThumbnail sections={walk.thumbnailRoute} size={THUMBNAIL_SIZE} />
+        ) : (
+          <Icon name={icon} size={26} color="distance" />
+        )}
+      </View>
+      <View className="flex-1">
+        <Text variant="caption" color="muted">{`${title} · ${start}`}</Text>
+        <Figure {...formatter.formatMetricParts('distance', walk.distanceM)} />
+        <Text variant="caption" color="muted">
+          {`${formatter.formatTimer(walk.durationSec)} · ${formatter.formatPace(getAveragePace(walk))}`}
+        </Text>
+      </View>
+      <Icon name="chevron-forward" size={16} color="muted" />
+    </Card>
+  );
+}
