@@ -1,16 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/button';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
 import { TabHeader } from '@/components/ui/tab-header';
-import { useRuntime } from '@/contexts/runtime-context';
 import { formatPlanLabel } from '@/domain/plans/labels';
 import type { Plan } from '@/domain/plans/plan';
-import { useCurrentPlan } from '@/hooks/use-current-plan';
 
 import { CompletedCard } from './sections/completed-card';
 import { CompletionConfetti } from './sections/completion-confetti';
@@ -20,13 +17,13 @@ import { ExplanationCard } from './sections/explanation-card';
 import { DaySkeletons, GeneratingState } from './sections/generating-state';
 import { PastPlans } from './sections/past-plans';
 import { PlanIntro } from './sections/plan-intro';
+import { usePlansScreen } from './use-plans-screen';
 
 export function PlansScreen(): ReactElement {
-  const query = useCurrentPlan();
-  const isGenerating = useStore(useRuntime().planCreator.store, (state) => state.isGenerating);
+  const { query, isAwaitingPlan } = usePlansScreen();
   const plan = query.data;
 
-  if (isGenerating) {
+  if (isAwaitingPlan) {
     return (
       // The key resets the scroll position, here and when the result replaces this screen.
       <Screen key="generating" header={<TabHeader title="Your plan" />}>

@@ -51,7 +51,7 @@ function buildYearlyOffer(
     id: yearly.id,
     isPremium: true,
     title: 'Yearly',
-    subtitle: savingPercent > 0 ? `${pricePerMonth} · save ${savingPercent}%` : pricePerMonth,
+    subtitle: savingPercent > 0 ? `${pricePerMonth} · save\u00A0${savingPercent}%` : pricePerMonth,
     price: yearly.displayPrice,
     actionLabel: `Get Premium · ${yearly.displayPrice} a year`,
     terms: 'Renews every year until you cancel.',

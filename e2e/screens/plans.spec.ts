@@ -18,7 +18,7 @@ function setDatabaseFault(page, fault) {
 
 test('a first plan is created after a timeout', async ({ page }) => {
   await openApp(page, { route: '/plans' });
-  await expect(page.getByText('A week of walks, made for you')).toBeVisible();
+  await expect(page.getByText('Walks planned for you')).toBeVisible();
   await captureScreen(page, 'plans-empty');
 
   await navigateTo(page, '/new-plan');

@@ -7,8 +7,7 @@ import type { StoreEntitlement } from '../device/store/billing';
 import { StoreError } from '../device/store/store-error';
 import type { RuntimeCore } from '../runtime/core';
 
-/** Erasing all data keeps this key, as it keeps every purchase. */
-export const UNSAVED_VIDEO_CREDIT_KEY = 'unsavedVideoCreditId';
+const UNSAVED_VIDEO_CREDIT_KEY = 'unsavedVideoCreditId';
 
 /**
  * Saves what the store reports and only then finishes its transactions. After a process kill or

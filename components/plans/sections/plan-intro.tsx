@@ -12,7 +12,7 @@ export function PlanIntro(): ReactElement {
       <EmptyState
         icon="calendar"
         color="steps"
-        title="A week of walks, made for you"
+        title="Walks planned for you"
         message="Pick a goal and your coach plans the next seven days. The first plan is free."
         action={{
           label: 'Create my first plan',

@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 
 const BENEFITS = [
-  'A new plan whenever you want one',
+  'A new plan whenever you like',
   'Each week builds on your last',
   'No ads with Premium',
 ];
