@@ -14,7 +14,11 @@ function convertToPixels(lengths: Record<string, number>): Record<string, string
 }
 
 export default {
-  content: { relative: true, files: ['./{app,components,contexts}/**/*.tsx', './dev/*/*.tsx'] },
+  // A glob that starts with braces would make Tailwind watch the whole repository.
+  content: {
+    relative: true,
+    files: ['./components/**/*.tsx', './contexts/*.tsx', './dev/*/*.tsx'],
+  },
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset has no module types.
   presets: [require('nativewind/preset')],
   darkMode: 'class',

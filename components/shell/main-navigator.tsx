@@ -2,12 +2,14 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useReminderTaps } from '@/components/reminders/use-reminder-taps';
+import { useCompletedSession } from '@/components/session/use-completed-session';
 import { WalkRecoveryDialog } from '@/components/walk/walk-recovery-dialog';
 
 import { useStackOptions } from './use-stack-options';
 
 export function MainNavigator(): ReactElement {
   useReminderTaps();
+  useCompletedSession();
   return (
     <>
       <Stack screenOptions={useStackOptions()} />

@@ -8,7 +8,7 @@ import { Text } from './text';
 const NAVIGATION_BUTTONS = {
   back: { icon: 'chevron-back', label: 'Back' },
   close: { icon: 'close', label: 'Close' },
-  minimize: { icon: 'chevron-down', label: 'Minimize' },
+  minimize: { icon: 'chevron-down', label: 'Minimise' },
 } as const;
 
 interface StackHeaderProps {

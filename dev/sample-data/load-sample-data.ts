@@ -1,5 +1,6 @@
 import type { Profile } from '@/domain/profile';
 import { findProfile, insertProfile } from '@/lib/database/repositories/profile';
+import { runWhileStopped } from '@/lib/runtime/run-while-stopped';
 import type { Runtime } from '@/lib/runtime/runtime';
 
 import { insertSampleHistory } from './history';
@@ -15,9 +16,8 @@ export interface SampleDataRequest {
 
 /** Adds sample data in one transaction, with the services stopped so that they reload it. */
 export async function loadSampleData(runtime: Runtime, request: SampleDataRequest): Promise<void> {
-  await runtime.stop();
-  try {
-    await runtime.database.write(async (session) => {
+  await runWhileStopped(runtime, () =>
+    runtime.database.write(async (session) => {
       const storedProfile = await findProfile(session);
       const profile = storedProfile ?? { ...SAMPLE_PROFILE, ...request.profile };
       if (!storedProfile) await insertProfile(session, profile);
@@ -26,8 +26,6 @@ export async function loadSampleData(runtime: Runtime, request: SampleDataReques
       await insertSampleHistory(session, options);
       await insertSamplePlans(session, options);
       await insertSampleWalks(session, options);
-    });
-  } finally {
-    await runtime.start();
-  }
+    }),
+  );
 }

@@ -10,7 +10,9 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { AppState, type AppStateStatus } from 'react-native';
 
-import type { AppLifecycle, HapticEffect, Haptics, KeepAwake, Network } from './system';
+import type { AppLifecycle, Clock, HapticEffect, Haptics, KeepAwake, Network } from './system';
+
+export const phoneClock: Clock = { now: () => Date.now() };
 
 /** iOS reports `inactive` while the app is still visible, as under a permission prompt. */
 function isVisible(status: AppStateStatus): boolean {
