@@ -12,14 +12,17 @@ import { useReminderCard } from './use-reminder-card';
 
 interface ReminderCardProps {
   reminder: Reminder;
-  hasIcon?: boolean;
+  /** `settings` has icons, and leaves the goal rule to the section's footnote. */
+  variant: 'settings' | 'standalone';
 }
 
 /** The switch of one reminder and, while it is on, a row that opens its schedule. */
-export function ReminderCard({ reminder, hasIcon = false }: ReminderCardProps): ReactElement {
+export function ReminderCard({ reminder, variant }: ReminderCardProps): ReactElement {
   const formatter = useFormatter();
   const { isOn, isDisabled, editor, setEnabled, saveSchedule } = useReminderCard(reminder);
   const { title, sheetTitle, icon, color } = REMINDER_STYLES[reminder.kind];
+  const isInSettings = variant === 'settings';
+  const description = describeReminder(reminder, formatter);
   const schedule = describeSchedule(reminder, formatter);
 
   return (
@@ -27,8 +30,8 @@ export function ReminderCard({ reminder, hasIcon = false }: ReminderCardProps): 
       <ListGroup>
         <SwitchRow
           title={title}
-          subtitle={describeReminder(reminder, formatter)}
-          icon={hasIcon ? icon : undefined}
+          subtitle={isInSettings ? description : `${description}, until you reach your goal`}
+          icon={isInSettings ? icon : undefined}
           iconColor={color}
           value={isOn}
           isDisabled={isDisabled}
@@ -37,6 +40,8 @@ export function ReminderCard({ reminder, hasIcon = false }: ReminderCardProps): 
         {isOn && (
           <ListRow
             {...schedule}
+            icon={isInSettings ? 'time-outline' : undefined}
+            iconColor="muted"
             accessibilityLabel={`${sheetTitle}: ${schedule.title}, ${schedule.value}`}
             onPress={() => editor.open(reminder)}
           />

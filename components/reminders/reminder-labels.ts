@@ -53,9 +53,9 @@ export function describeReminder(
   { time, endTime, weekday }: ReminderSchedule,
   { formatClockTime }: Formatter,
 ): string {
-  if (weekday !== null) return 'Keeps your weight trend up to date';
-  if (endTime === null) return 'Skipped once you reach your goal';
-  return `${formatClockTime(time)} to ${formatClockTime(endTime)}, until you reach your goal`;
+  if (weekday !== null) return 'Keeps your trend current';
+  if (endTime === null) return 'A prompt to get outside';
+  return `${formatClockTime(time)} to ${formatClockTime(endTime)}`;
 }
 
 /** Returns the text of the row that opens a reminder's schedule. */

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { QueryState } from '@/components/ui/query-state';
 import { SectionTitle } from '@/components/ui/section-title';
 import { Skeleton } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
 import { REMINDER_KINDS } from '@/domain/reminders/reminder';
 
 import { PermissionNotice } from './permission-notice';
@@ -20,10 +21,13 @@ export function ReminderSettingsSection(): ReactElement {
       <QueryState query={query} skeleton={skeleton} errorTitle="Couldn’t load your reminders">
         {(settings) =>
           REMINDER_KINDS.map((kind) => (
-            <ReminderCard key={kind} reminder={settings[kind]} hasIcon />
+            <ReminderCard key={kind} reminder={settings[kind]} variant="settings" />
           ))
         }
       </QueryState>
+      <Text variant="caption" color="muted" className="px-card">
+        Walk, step and water reminders stop for the day once you reach that goal.
+      </Text>
     </View>
   );
 }

@@ -16,7 +16,7 @@ export function WaterReminderCard(): ReactElement {
         skeleton={<Skeleton height={64} />}
         errorTitle="Couldn’t load your reminder"
       >
-        {({ water }) => <ReminderCard reminder={water} />}
+        {({ water }) => <ReminderCard reminder={water} variant="standalone" />}
       </QueryState>
       <PermissionNotice />
     </>

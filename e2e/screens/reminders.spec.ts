@@ -7,8 +7,11 @@ const REMINDER_TITLES = [
   'Weekly weigh-in',
 ];
 
+const SMALLEST_VIEWPORT = { width: 320, height: 568 };
+
 /** Captures the screen with `locator` scrolled to the top of its scroll view. */
 async function captureAt(page, locator, name) {
+  await page.setViewportSize(SMALLEST_VIEWPORT);
   await locator.evaluate((element) => element.scrollIntoView());
   await captureScreen(page, name);
 }
@@ -20,7 +23,10 @@ async function saveSheet(page) {
 
 test('reminders and the widget in Settings', async ({ page }) => {
   await openApp(page, { route: '/settings' });
-  await page.evaluate(() => window.paceful.phone.stepSensor.addSteps(6240));
+  await page.evaluate(() => {
+    window.paceful.phone.stepSensor.addSteps(6240);
+    window.paceful.phone.lifecycle.reopenApp();
+  });
   const heading = page.getByRole('heading', { name: 'Reminders' });
   await captureAt(page, heading, 'reminders-off');
 
@@ -41,9 +47,7 @@ test('reminders and the widget in Settings', async ({ page }) => {
   await saveSheet(page);
   await expect(page.getByRole('button', { name: /When, Saturday/ })).toBeVisible();
 
-  await expect(page.getByRole('radio', { name: /^All activity: 6,240/ })).toBeChecked({
-    timeout: 15_000,
-  });
+  await expect(page.getByRole('radio', { name: /^All activity: 6,240/ })).toBeChecked();
   await captureAt(
     page,
     page.getByRole('heading', { name: 'Home screen widget' }),

@@ -6,9 +6,8 @@ import { createWidget } from 'expo-widgets';
 import { LOCALE, SNAPSHOT } from '@/domain/widget/__tests__/sample-snapshot';
 
 import { PALETTES } from '../../../theme';
-
-// The extension selects the iOS file under either platform's preset.
-const { createPhoneWidgetPublisher } = require('../phone-widget.ts');
+// The file extension selects the iOS implementation under either platform's preset.
+import { createPhoneWidgetPublisher } from '../phone-widget.ts';
 
 jest.mock('expo-widgets', () => ({ createWidget: jest.fn(() => ({ updateTimeline: jest.fn() })) }));
 jest.mock('@expo/ui/swift-ui', () => ({}));
