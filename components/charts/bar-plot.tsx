@@ -12,7 +12,7 @@ import type { PlotArguments } from './chart-frame';
 const BAR_WIDTH_RATIO = 0.68;
 /** In points. */
 const STUB_HEIGHT = 4;
-const CHECK_MARK = { minBarWidth: 13, maxSize: 11, minBarHeight: 24, topOffset: 13 };
+const CHECK_MARK = { minBarWidth: 11, maxSize: 11, minBarHeight: 24, topOffset: 13 };
 const BAR_CORNERS = { topLeft: 9, topRight: 9, bottomLeft: 9, bottomRight: 9 };
 const GOAL_DASH_INTERVALS = [4, 5];
 const BAR_ANIMATION = { type: 'timing', duration: DURATIONS_MS.transition } as const;

@@ -1,11 +1,11 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import { CartesianChart, type CartesianChartRenderArg, type Scale } from 'victory-native';
+import { CartesianChart, type CartesianChartRenderArg } from 'victory-native';
 
 import { useTheme } from '@/contexts/theme-context';
 
-import { type AxisTick, ChartTooltip, XAxisLabels, YAxisLabels } from './chart-labels';
+import { type AxisTick, ChartTooltip, type Scale, XAxisLabels, YAxisLabels } from './chart-labels';
 
 const CHART_HEIGHT = 204;
 /** In points: room for the tooltip above the plot, and for the labels below and beside it. */
@@ -69,6 +69,17 @@ export function ChartFrame({
   const selectedPoint = points.find((point) => point.x === selectedX);
   const hasYAxis = formatYTick !== undefined;
 
+  // These must not depend on `scales`. The chart can call `onScaleChange` whenever one of them
+  // has a new identity, which would cause an endless render loop.
+  const scaleProps = useMemo(
+    () => ({
+      padding: { ...PLOT_INSETS, right: hasYAxis ? PLOT_INSETS.right : 0 },
+      yAxis: [{ tickCount: Y_TICK_COUNT, lineColor: colors.border, lineWidth: hasYAxis ? 1 : 0 }],
+      onScaleChange: (xScale: Scale, yScale: Scale) => setScales({ xScale, yScale }),
+    }),
+    [colors, hasYAxis],
+  );
+
   // Memoized, so that a selection neither redraws the canvas nor replaces the active gesture.
   const canvas = useMemo(() => {
     function selectNearestPoint(touchX: number, isToggle: boolean): void {
@@ -98,18 +109,16 @@ export function ChartFrame({
         xKey="x"
         yKeys={Y_KEYS}
         domain={domain}
-        padding={{ ...PLOT_INSETS, right: hasYAxis ? PLOT_INSETS.right : 0 }}
-        yAxis={[{ tickCount: Y_TICK_COUNT, lineColor: colors.border, lineWidth: hasYAxis ? 1 : 0 }]}
+        {...scaleProps}
         customGestures={Gesture.Race(dragGesture, tapGesture)}
         gestureHandlerConfig={GESTURE_CONFIG}
-        onScaleChange={(xScale, yScale) => setScales({ xScale, yScale })}
         // `children` is clipped to the plot, which would cut the marks at its edges.
         renderOutside={renderPlot}
       >
         {() => null}
       </CartesianChart>
     );
-  }, [colors, domain, hasYAxis, points, renderPlot, scales, seriesKey]);
+  }, [domain, points, renderPlot, scaleProps, scales, seriesKey]);
 
   return (
     <View accessible role="img" aria-label={label} style={{ height: CHART_HEIGHT }}>

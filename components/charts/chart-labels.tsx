@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Scale } from 'victory-native';
 
 import { Text, type TextProps } from '@/components/ui/text';
 
@@ -9,6 +8,14 @@ export const LABEL_SIZE = { width: 72, height: 22 };
 const TOOLTIP_HEIGHT = 26;
 /** Labels share one line, so they cannot follow the font scale further. */
 const MAX_LABEL_SCALE = 1.15;
+
+/** The part of a d3 linear scale that the charts use. It maps a value to a position in points. */
+export interface Scale {
+  (value: number): number;
+  invert(position: number): number;
+  range(): number[];
+  ticks(count: number): number[];
+}
 
 export interface AxisTick {
   value: number;

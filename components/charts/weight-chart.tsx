@@ -115,7 +115,7 @@ function WeightPlot({ plot, trend, colors }: WeightPlotProps): ReactElement {
         end={progress}
       />
       {dots.length > MAX_DETAILED_COUNT ? (
-        <Scatter points={dots} radius={1.75} color={applyOpacity(colors.weight, OPACITY.soft)} />
+        <Scatter points={dots} radius={2} color={applyOpacity(colors.weight, OPACITY.soft)} />
       ) : (
         <>
           <Scatter points={dots} radius={4.5} color={colors.weight} />
