@@ -12,7 +12,7 @@ export function FirstPlanCard({ title }: { title: string }): ReactElement {
         {title}
       </Text>
       <Text variant="small" color="muted" className="text-center">
-        Your coach can plan your first week of walks. The first plan is free.
+        Your coach can plan your week of walks.{'\n'}The first plan is free.
       </Text>
       <Button
         label="Create my first plan"

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { METRIC_STYLES } from '@/components/ui/metric-styles';
 import { Text } from '@/components/ui/text';
+import { useIsNarrowWindow } from '@/components/ui/use-is-narrow-window';
 import { GOAL_METRIC_KEYS, GOAL_METRICS, type GoalMetric } from '@/domain/activity/goal-metrics';
 import { toDisplayValue, toStoredValue } from '@/domain/units/conversions';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -27,6 +28,7 @@ function SecondaryFigure({ metric }: { metric: GoalMetric | 'activeMinutes' }): 
   // Selecting the rounded value skips the render for a step that changes no digit.
   const displayValue = useTodayActivity((today) => toDisplayValue(metric, today[valueKey], units));
   const value = toStoredValue(metric, displayValue ?? 0, units);
+  const isNarrow = useIsNarrowWindow();
   const { icon, color, label } = METRIC_STYLES[metric];
 
   return (
@@ -36,8 +38,8 @@ function SecondaryFigure({ metric }: { metric: GoalMetric | 'activeMinutes' }): 
       aria-label={`${label}, ${formatSpokenMetric(metric, value)}`}
       className="flex-row items-center gap-1.5"
     >
-      <Icon name={icon} color={color} size={18} />
-      <Text variant="heading" isTabular>
+      <Icon name={icon} color={color} size={isNarrow ? 16 : 18} />
+      <Text variant={isNarrow ? 'small' : 'heading'} weight="bold" isTabular>
         {metric === 'steps' ? formatNumber(value) : formatMetric(metric, value)}
       </Text>
     </View>

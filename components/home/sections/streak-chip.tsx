@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
+import { useIsNarrowWindow } from '@/components/ui/use-is-narrow-window';
 import { isStepGoalMet } from '@/domain/activity/day';
 import { computeCurrentStreak } from '@/domain/activity/streak';
 import type { DateKey } from '@/domain/time';
@@ -12,12 +12,9 @@ import { useTodayActivity } from '@/hooks/use-today-activity';
 import { countStreakBefore } from '@/lib/database/repositories/streaks';
 import { dailyActivity } from '@/lib/database/schema/activity';
 
-/** In a narrower window the word "days" would wrap the header. */
-const MIN_WIDTH_FOR_UNIT = 360;
-
 export function StreakChip({ date }: { date: DateKey }): ReactElement | null {
   const { formatCount, formatNumber } = useFormatter();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const isGoalMet = useTodayActivity(isStepGoalMet) ?? false;
   const { data: previousDayCount } = useDatabaseQuery({
     queryKey: ['streak-before', date],
@@ -32,7 +29,7 @@ export function StreakChip({ date }: { date: DateKey }): ReactElement | null {
     <Chip
       icon="flame"
       color="calories"
-      label={width < MIN_WIDTH_FOR_UNIT ? formatNumber(dayCount) : formatCount(dayCount, 'day')}
+      label={isNarrow ? formatNumber(dayCount) : formatCount(dayCount, 'day')}
       accessibilityLabel={`Streak, ${formatCount(dayCount, 'day')}`}
       onPress={() => router.navigate('/records')}
     />

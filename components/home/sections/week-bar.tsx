@@ -15,7 +15,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { applyOpacity, OPACITY } from '@/lib/theme';
 
 export const PLOT_HEIGHT = 62;
-const STUB_HEIGHT = 6;
+export const STUB_HEIGHT = 6;
 /** Keeps room for the check mark when one long day shrinks the scale. */
 const MIN_GOAL_BAR_HEIGHT = 26;
 
@@ -24,7 +24,7 @@ interface WeekBarProps {
   metric: GoalMetric;
   value: number;
   goal: number;
-  /** In points, from 0 to `PLOT_HEIGHT`. */
+  /** In points, from `STUB_HEIGHT` to `PLOT_HEIGHT`. */
   height: number;
   isToday: boolean;
   isSelected: boolean;
@@ -38,36 +38,38 @@ export const WeekBar = memo(function WeekBar(props: WeekBarProps): ReactElement 
   const isMet = isGoalMet(metric, value, goal, units);
   const color = colors[METRIC_STYLES[metric].color];
   const barHeight = useAnimatedValue(
-    Math.max(height, isMet ? MIN_GOAL_BAR_HEIGHT : STUB_HEIGHT),
+    isMet ? Math.max(height, MIN_GOAL_BAR_HEIGHT) : height,
     STUB_HEIGHT,
   );
   const heightStyle = useAnimatedStyle(() => ({ height: barHeight.get() }));
   const backgroundColor = isMet ? color : applyOpacity(color, OPACITY.soft);
   const label = `${isToday ? 'Today' : formatWeekday(date, 'long')}, ${formatSpokenMetric(metric, value)}`;
 
+  // In a narrow window the 44-point targets overlap slightly instead of overflowing the card.
   return (
-    <Pressable
-      aria-label={isMet ? `${label}, goal reached` : label}
-      onPress={() => onPress(date)}
-      className="flex-1 items-center gap-1"
-      style={styles.column}
-    >
-      <View style={styles.plot}>
-        <Animated.View style={[styles.bar, { backgroundColor }, heightStyle]}>
-          {isMet && <Icon name="checkmark-sharp" color="background" size={18} />}
-        </Animated.View>
-      </View>
-      <View className={isSelected ? 'rounded-full bg-primary px-2' : 'px-2'}>
-        <Text
-          variant="caption"
-          weight={isToday ? 'extrabold' : 'semibold'}
-          color={getLabelColor(props)}
-          maxFontSizeMultiplier={1.5}
-        >
-          {formatWeekday(date, 'narrow')}
-        </Text>
-      </View>
-    </Pressable>
+    <View className="flex-1 items-center">
+      <Pressable
+        aria-label={isMet ? `${label}, goal reached` : label}
+        onPress={() => onPress(date)}
+        className="w-full items-center gap-1"
+      >
+        <View style={styles.plot}>
+          <Animated.View style={[styles.bar, { backgroundColor }, heightStyle]}>
+            {isMet && <Icon name="checkmark-sharp" color="background" size={18} />}
+          </Animated.View>
+        </View>
+        <View className={isSelected ? 'rounded-full bg-primary px-2' : 'px-2'}>
+          <Text
+            variant="caption"
+            weight={isToday ? 'extrabold' : 'semibold'}
+            color={getLabelColor(props)}
+            maxFontSizeMultiplier={1.5}
+          >
+            {formatWeekday(date, 'narrow')}
+          </Text>
+        </View>
+      </Pressable>
+    </View>
   );
 });
 
@@ -77,8 +79,6 @@ function getLabelColor({ isSelected, isToday }: WeekBarProps): 'background' | 't
 }
 
 const styles = StyleSheet.create({
-  // Seven columns of 44 points do not fit a 320-point window.
-  column: { minWidth: 0 },
-  plot: { height: PLOT_HEIGHT, width: '70%', maxWidth: 36, justifyContent: 'flex-end' },
+  plot: { height: PLOT_HEIGHT, width: '66%', maxWidth: 36, justifyContent: 'flex-end' },
   bar: { alignItems: 'center', paddingTop: 4, borderRadius: 10 },
 });

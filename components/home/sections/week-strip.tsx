@@ -18,7 +18,7 @@ import { dailyActivity } from '@/lib/database/schema/activity';
 import { profiles } from '@/lib/database/schema/profile';
 import { resolveDays } from '@/lib/steps/resolve-days';
 
-import { PLOT_HEIGHT, WeekBar } from './week-bar';
+import { PLOT_HEIGHT, STUB_HEIGHT, WeekBar } from './week-bar';
 
 const PAST_DAY_COUNT = 6;
 /** The plot's top as a multiple of the goal, unless a day exceeds it. */
@@ -66,7 +66,8 @@ function WeekChart({ date, metric, pastDays }: WeekStripProps & { pastDays: Day[
     { date, value, goal },
   ];
   const maxValue = Math.max(goal * MIN_SCALE_RATIO, ...bars.map((bar) => bar.value));
-  const toHeight = (barValue: number): number => Math.round((barValue / maxValue) * PLOT_HEIGHT);
+  const toHeight = (barValue: number): number =>
+    STUB_HEIGHT + Math.round((barValue / maxValue) * (PLOT_HEIGHT - STUB_HEIGHT));
   const selectedBar = bars.find((bar) => bar.date === selectedDate);
 
   return (
