@@ -5,6 +5,7 @@ import { dailyActivity, hourlySteps } from '../schema/activity';
 import { installations, planDays, plans, segments } from '../schema/plans';
 import { profiles } from '../schema/profile';
 import { reminders } from '../schema/reminders';
+import { segmentSkips } from '../schema/sessions';
 import { routePoints, walkIntervals, walks, walkSteps } from '../schema/walks';
 import { waterEntries } from '../schema/water';
 import { weightEntries } from '../schema/weight';
@@ -28,6 +29,7 @@ export const USER_DATA_TABLES: readonly SQLiteTable[] = [
   walkIntervals,
   walkSteps,
   routePoints,
+  segmentSkips,
 ];
 
 export async function deleteUserData(session: Session): Promise<void> {
