@@ -65,7 +65,7 @@ function DayDetail({ day }: { day: PlanDay }): ReactElement {
             label="Est. distance"
             {...formatter.formatMetricParts('distance', sumTargetDistanceM(day.segments))}
           />
-          <Stat label={`Main set ${pace.unit}`} value={pace.value} />
+          <Stat label={`Pace ${pace.unit}`} value={pace.value} />
         </StatRow>
       </Card>
       <SegmentList segments={day.segments} />
