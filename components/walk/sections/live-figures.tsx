@@ -38,13 +38,13 @@ function Timer({ isPaused }: { isPaused: boolean }): ReactElement {
   );
 }
 
-function DistanceStat(): ReactElement {
+export function DistanceStat(): ReactElement {
   const distanceM = useWalkRecorder(({ walk }) => Math.round(walk?.distanceM ?? 0));
   const parts = useFormatter().formatMetricParts('distance', distanceM);
   return <Stat label="Distance" {...parts} isTabular />;
 }
 
-function StepsStat(): ReactElement {
+export function StepsStat(): ReactElement {
   const { formatNumber } = useFormatter();
   const steps = useWalkRecorder(({ walk }) => walk?.steps ?? 0);
   const isUnknown = useProfile().motionPermission !== 'granted' && steps === 0;

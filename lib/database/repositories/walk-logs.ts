@@ -100,7 +100,7 @@ export async function replaceStepHistory(
   walkId: string,
   history: readonly StepInterval[],
 ): Promise<void> {
-  const source = 'history';
+  const source = 'history' as const;
   await session
     .delete(walkSteps)
     .where(and(eq(walkSteps.walkId, walkId), eq(walkSteps.source, source)));
