@@ -1,5 +1,8 @@
 const sharedOptions = {
-  moduleNameMapper: { '\\.css$': '<rootDir>/test/setup/empty-module.js', '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/test/setup/empty-module.js',
+    '^@/(.*)$': '<rootDir>/$1',
+  },
   modulePathIgnorePatterns: ['<rootDir>/(server|build|android|ios)/'],
 };
 
@@ -28,7 +31,8 @@ module.exports = {
     {
       ...sharedOptions,
       displayName: 'unit',
-      testMatch: ['<rootDir>/**/*.test.ts', '!<rootDir>/lib/device/**'],
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/lib/device/'],
       testEnvironment: '<rootDir>/test/setup/unit-environment.js',
       setupFilesAfterEnv: ['<rootDir>/test/setup/common.ts'],
     },
