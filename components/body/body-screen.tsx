@@ -18,7 +18,7 @@ import { WeightTrendCard } from './sections/weight-trend-card';
 import { useBodyScreen } from './use-body-screen';
 
 export function BodyScreen(): ReactElement {
-  const { historyQuery, loadMoreHistory, sheet, openSheet, closeSheet } = useBodyScreen();
+  const { historyQuery, loadMoreHistory, editor, openSheet } = useBodyScreen();
   const formatter = useFormatter();
   const today = useToday();
 
@@ -65,13 +65,12 @@ export function BodyScreen(): ReactElement {
           />
         )}
       </QueryState>
-      {sheet && (
+      {editor.subject && (
         <WeightSheet
-          key={sheet.key}
-          isOpen={sheet.isOpen}
-          entry={sheet.entry}
-          isOnlyEntry={sheet.isOnlyEntry}
-          onClose={closeSheet}
+          key={editor.key}
+          {...editor.subject}
+          isOpen={editor.isOpen}
+          onClose={editor.close}
         />
       )}
     </Screen>

@@ -3,15 +3,13 @@ import { useState } from 'react';
 
 import type { WeightEntry } from '@/domain/body/weight-entry';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
+import { type Editor, useEditor } from '@/hooks/use-editor';
 import { listLatestWeightEntries } from '@/lib/database/repositories/weight';
 import { weightEntries } from '@/lib/database/schema/weight';
 
 const HISTORY_PAGE_SIZE = 40;
 
-interface SheetState {
-  /** Increases at each opening, which resets the form. */
-  key: number;
-  isOpen: boolean;
+interface SheetSubject {
   entry: WeightEntry | null;
   isOnlyEntry: boolean;
 }
@@ -20,16 +18,14 @@ interface BodyScreenState {
   /** The newest entries, newest first. */
   historyQuery: UseQueryResult<WeightEntry[]>;
   loadMoreHistory(): void;
-  /** Undefined until the sheet is first opened. */
-  sheet: SheetState | undefined;
+  editor: Editor<SheetSubject>;
   /** Null adds a weight. */
   openSheet(entry: WeightEntry | null): void;
-  closeSheet(): void;
 }
 
 export function useBodyScreen(): BodyScreenState {
   const [limit, setLimit] = useState(HISTORY_PAGE_SIZE);
-  const [sheet, setSheet] = useState<SheetState>();
+  const editor = useEditor<SheetSubject>();
   const historyQuery = useDatabaseQuery({
     queryKey: ['weight-history', limit],
     tables: [weightEntries],
@@ -44,9 +40,7 @@ export function useBodyScreen(): BodyScreenState {
       // Doubling keeps the total cost of re-reading the list linear in its length.
       if (entryCount === limit) setLimit(limit * 2);
     },
-    sheet,
-    openSheet: (entry) =>
-      setSheet({ key: (sheet?.key ?? 0) + 1, isOpen: true, entry, isOnlyEntry: entryCount === 1 }),
-    closeSheet: () => setSheet((current) => current && { ...current, isOpen: false }),
+    editor,
+    openSheet: (entry) => editor.open({ entry, isOnlyEntry: entryCount === 1 }),
   };
 }

@@ -1,10 +1,10 @@
 import { countDaysBetween } from '../date-keys';
 import type { DatedWeight } from './weight-entry';
 
-const MAX_SAMPLE_COUNT = 40;
-const MIN_BANDWIDTH_DAYS = 7;
+const MAX_SAMPLE_COUNT = 60;
+const MIN_BANDWIDTH_DAYS = 9;
 /** The kernel's standard deviation as a fraction of the days that the weights span. */
-const BANDWIDTH_RATIO = 0.1;
+const BANDWIDTH_RATIO = 0.035;
 /** In days squared. It keeps the slope finite when a weight has no neighbour in the kernel. */
 const VARIANCE_FLOOR = 1e-6;
 

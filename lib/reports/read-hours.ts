@@ -27,13 +27,21 @@ export async function readHours(
     rows.map(({ startMs, steps }) => ({ atMs: startMs, value: steps })),
   );
   if (metric === 'steps') return stepHours;
+  return distributeDayTotal(metric, day, await addWalkTotals(session, stepHours));
+}
 
-  const dayWalks = await sumWalkTotals(session, day);
-  const hours: ActivityHour[] = [];
-  for (const { value: steps, ...range } of stepHours) {
-    // Without a walk in the day, each hour has the same zero totals and needs no query.
-    const walks = dayWalks.durationSec > 0 ? await sumWalkTotals(session, range) : dayWalks;
-    hours.push({ ...range, steps, walks });
+/** Bisects `stepHours`, so that a run of hours without a walk costs one lookup. */
+async function addWalkTotals(session: Session, stepHours: HourValue[]): Promise<ActivityHour[]> {
+  const walks = await sumWalkTotals(session, {
+    startMs: Math.min(...stepHours.map((hour) => hour.startMs)),
+    endMs: Math.max(...stepHours.map((hour) => hour.endMs)),
+  });
+  if (stepHours.length <= 1 || walks.durationSec === 0) {
+    return stepHours.map(({ value: steps, ...range }) => ({ ...range, steps, walks }));
   }
-  return distributeDayTotal(metric, day, hours);
+  const middleIndex = Math.floor(stepHours.length / 2);
+  return [
+    ...(await addWalkTotals(session, stepHours.slice(0, middleIndex))),
+    ...(await addWalkTotals(session, stepHours.slice(middleIndex))),
+  ];
 }

@@ -30,7 +30,9 @@ export function SummedReportView({ report, paging }: SummedReportViewProps): Rea
   const { label, color } = METRIC_STYLES[metric];
   const summary = summarizeDays(report.days, report);
   const { value, unit } = formatter.formatMetricParts(metric, summary?.average ?? 0);
-  const headline = { value, unit: period.kind === 'day' ? unit : `${unit} a day` };
+  // "steps a day" would not fit beside the paging buttons on a small phone.
+  const averageUnit = metric === 'steps' ? 'a day' : `${unit} a day`;
+  const headline = { value, unit: period.kind === 'day' ? unit : averageUnit };
   const goalCaption = describeGoalLine(report, formatter);
   const comparison = describeSummedComparison(report, nowMs, formatter);
 
