@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { Stat } from '@/components/ui/stat';
+import { DistanceStat, StepsStat } from '@/components/walk/sections/live-figures';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useWalkRecorder } from '@/hooks/use-walk-recorder';
+
+/** Each figure subscribes to its own value, and re-renders alone. */
+export function SessionFigures(): ReactElement {
+  return (
+    <>
+      <StepsStat />
+      <DistanceStat />
+      <CadenceStat />
+    </>
+  );
+}
+
+function CadenceStat(): ReactElement {
+  const { formatNumber } = useFormatter();
+  const value = useWalkRecorder(({ walk }) =>
+    typeof walk?.cadenceSpm === 'number' ? formatNumber(Math.round(walk.cadenceSpm)) : '–',
+  );
+  return <Stat label="Steps a minute" value={value} isTabular />;
+}

@@ -1,0 +1,63 @@
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/components/ui/empty-state';
+import { QueryState } from '@/components/ui/query-state';
+import { Screen } from '@/components/ui/screen';
+import { StackHeader } from '@/components/ui/stack-header';
+import { useWalkScreen } from '@/components/walk/use-walk-screen';
+import { getCelebrationRoute } from '@/components/walk/walk-routes';
+import { useDatabaseQuery } from '@/hooks/use-database-query';
+import { useWalkRecorder } from '@/hooks/use-walk-recorder';
+import { findSessionWalk } from '@/lib/database/repositories/sessions';
+import { segmentSkips } from '@/lib/database/schema/sessions';
+
+import { LocationStep } from './sections/location-step';
+import { Player } from './sections/player';
+import { PlayerSkeleton } from './sections/player-skeleton';
+
+/** The parameter `planDayId` names a day that starts once location has been explained. */
+export function SessionScreen(): ReactElement | null {
+  const { planDayId } = useLocalSearchParams<{ planDayId?: string }>();
+  const { type, hasEnded } = useWalkScreen();
+  const walkId = useWalkRecorder(({ walk }) => walk?.id);
+  const finishedWalkId = useWalkRecorder((state) => state.finishedWalkId);
+  if (hasEnded) return null;
+  if (walkId)
+    return type === 'session' ? <PlayerLoader walkId={walkId} /> : <Redirect href="/walk" />;
+  if (planDayId) return <LocationStep planDayId={planDayId} />;
+  // A session's notification can be tapped after the session has ended.
+  if (finishedWalkId) return <Redirect href={getCelebrationRoute(finishedWalkId)} />;
+  return (
+    <Screen header={<StackHeader navigation="close" />}>
+      <EmptyState
+        icon="walk"
+        color="steps"
+        title="No session in progress"
+        message="Choose a day from your plan, and your coach will take it from there."
+        action={{ label: 'Go to Plans', onPress: () => router.dismissTo('/plans') }}
+      />
+    </Screen>
+  );
+}
+
+function PlayerLoader({ walkId }: { walkId: string }): ReactElement {
+  const query = useDatabaseQuery({
+    queryKey: ['session-walk', walkId],
+    // While the walk is active, the player reads nothing else that can change.
+    tables: [segmentSkips],
+    read: (session) => findSessionWalk(session, walkId),
+  });
+  if (query.data) return <Player day={query.data.day} timeline={query.data.timeline} />;
+  return (
+    <Screen header={<StackHeader navigation="minimize" />}>
+      <QueryState
+        query={query}
+        errorTitle="Couldn't load your session"
+        skeleton={<PlayerSkeleton />}
+      >
+        {() => null}
+      </QueryState>
+    </Screen>
+  );
+}
