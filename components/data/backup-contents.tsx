@@ -19,11 +19,11 @@ import { weightEntries } from '@/lib/database/schema/weight';
 import { useBaseFormatter } from './use-base-formatter';
 
 const COUNTED_TABLES = [
-  { table: dailyActivity, label: 'Days', color: 'steps' },
-  { table: walks, label: 'Walks', color: 'distance' },
-  { table: plans, label: 'Plans', color: 'calories' },
-  { table: waterEntries, label: 'Drinks', color: 'water' },
-  { table: weightEntries, label: 'Weigh-ins', color: 'weight' },
+  { table: dailyActivity, noun: 'Day', color: 'steps' },
+  { table: walks, noun: 'Walk', color: 'distance' },
+  { table: plans, noun: 'Plan', color: 'calories' },
+  { table: waterEntries, noun: 'Drink', color: 'water' },
+  { table: weightEntries, noun: 'Weigh-in', color: 'weight' },
 ] as const;
 
 export function BackupContents({ summary }: { summary: BackupSummary }): ReactElement {
@@ -42,14 +42,11 @@ export function BackupContents({ summary }: { summary: BackupSummary }): ReactEl
       </View>
       <Divider />
       <StatRow align="start">
-        {COUNTED_TABLES.map(({ table, label, color }) => (
-          <Stat
-            key={label}
-            label={label}
-            color={color}
-            value={formatNumber(summary.rowCounts[getTableName(table)] ?? 0)}
-          />
-        ))}
+        {COUNTED_TABLES.map(({ table, noun, color }) => {
+          const rowCount = summary.rowCounts[getTableName(table)] ?? 0;
+          const label = rowCount === 1 ? noun : `${noun}s`;
+          return <Stat key={noun} label={label} color={color} value={formatNumber(rowCount)} />;
+        })}
       </StatRow>
     </Card>
   );

@@ -83,7 +83,7 @@ function ShareStep({ backup, onClose }: { backup: Backup; onClose: () => void })
       <BackupContents summary={backup.summary} />
       <Text color="muted">
         {wasShared
-          ? 'Did the file save where you wanted it?'
+          ? 'Did the file save?'
           : 'Your backup is ready. Keep it somewhere other than this phone.'}
       </Text>
       {wasShared && (

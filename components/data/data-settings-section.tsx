@@ -40,7 +40,7 @@ export function DataSettingsSection(): ReactElement {
         />
         <ListRow
           title="Restore a backup"
-          icon="refresh-outline"
+          icon="folder-open-outline"
           isDisabled={isWalking}
           onPress={() => setOpenPanel('restore')}
         />

@@ -29,7 +29,7 @@ interface ExportSheetProps {
 export function ExportSheet({ isOpen, onClose }: ExportSheetProps): ReactElement {
   return (
     <Sheet isOpen={isOpen} title="Export" onClose={onClose}>
-      <Text color="muted">Each file opens in Excel, Numbers or Google Sheets.</Text>
+      <Text color="muted">CSV files for any spreadsheet app.</Text>
       <ListGroup footnote="These files can't be restored. To move to a new phone, use Back up.">
         {EXPORT_KINDS.map((kind) => (
           <ExportRow key={kind} kind={kind} />

@@ -30,7 +30,6 @@ const EXPECTED_PERMISSIONS = [
   'android.permission.POST_NOTIFICATIONS',
   'android.permission.RECEIVE_BOOT_COMPLETED',
   'android.permission.VIBRATE',
-  'android.permission.health.READ_HEALTH_DATA_IN_BACKGROUND',
   'android.permission.health.READ_STEPS',
   // The step history needs it on Android 9 and earlier.
   'com.google.android.gms.permission.ACTIVITY_RECOGNITION',
