@@ -14,7 +14,8 @@ import { SPACING } from '@/lib/theme';
 import { DotGrid } from './dot-grid';
 import { RouteLine } from './route-line';
 
-const PADDING = { side: 36, top: 24, bottom: 44 };
+const PADDING = { side: 36, top: 24, bottom: 40 };
+const HALO_RADIUS = 22;
 const MAX_SCALE_BAR_WIDTH = 80;
 
 interface RouteDrawingProps {
@@ -31,7 +32,7 @@ export function RouteDrawing({ sections, isLive, insets }: RouteDrawingProps): R
     x: PADDING.side,
     y: top,
     width: width - 2 * PADDING.side,
-    height: height - top - insets.bottom - PADDING.bottom,
+    height: height - top - insets.bottom - PADDING.bottom - (isLive ? HALO_RADIUS / 2 : 0),
   });
   return (
     <View
@@ -66,7 +67,9 @@ function MarkedRoute({ layout, isLive }: { layout: RouteLayout; isLive: boolean 
       {start && (
         <Circle cx={start.x} cy={start.y} r={7} fill={background} stroke={color} strokeWidth={4} />
       )}
-      {end && isLive && <Circle cx={end.x} cy={end.y} r={23} fill={color} opacity={0.22} />}
+      {end && isLive && (
+        <Circle cx={end.x} cy={end.y} r={HALO_RADIUS} fill={color} opacity={0.22} />
+      )}
       {end && (
         <Circle cx={end.x} cy={end.y} r={9} fill={color} stroke={background} strokeWidth={3} />
       )}

@@ -22,7 +22,7 @@ export function ActiveWalkBar(): ReactElement | null {
 
   const { name, noun, icon } = WALK_LABELS[type];
   return (
-    <View className="bg-background px-gap py-2">
+    <View className="bg-background px-gutter py-2">
       <Pressable
         aria-label={`Return to your ${isPaused ? 'paused ' : ''}${noun}`}
         accessibilityHint={formatSpokenTimer(activeSec)}

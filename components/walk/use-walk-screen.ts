@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 
+import { navigateBack } from '@/components/ui/stack-header';
 import { useRuntime } from '@/contexts/runtime-context';
 import type { WalkType } from '@/domain/walks/walk-types';
 import { useWalkRecorder } from '@/hooks/use-walk-recorder';
@@ -26,14 +27,8 @@ export function useWalkScreen(): WalkScreenState {
     if (!hasEnded) return;
     const { finishedWalkId } = walkRecorder.store.getState();
     if (finishedWalkId) router.replace(getCelebrationRoute(finishedWalkId));
-    else leaveWalkScreen();
+    else navigateBack();
   }, [hasEnded, walkRecorder]);
 
   return { type, hasEnded };
-}
-
-/** An active walk keeps recording, as it does after Android's back button. */
-export function leaveWalkScreen(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }

@@ -1,14 +1,17 @@
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { navigateBack } from '@/components/ui/stack-header';
+
 import { ReadyView } from './sections/ready-view';
 import { RecordingView } from './sections/recording-view';
-import { leaveWalkScreen, useWalkScreen } from './use-walk-screen';
+import { useWalkScreen } from './use-walk-screen';
 
+/** Leaving the screen, by its button or Android's back button, minimizes an active walk. */
 export function WalkScreen(): ReactElement | null {
   const { type, hasEnded } = useWalkScreen();
   if (hasEnded) return null;
-  if (type === null) return <ReadyView onClose={leaveWalkScreen} />;
+  if (type === null) return <ReadyView onClose={navigateBack} />;
   if (type === 'session') return <Redirect href="/session" />;
-  return <RecordingView type={type} onMinimize={leaveWalkScreen} />;
+  return <RecordingView type={type} onMinimize={navigateBack} />;
 }

@@ -24,7 +24,7 @@ export async function insertFinishedWalk(
   const log: WalkLog = {
     fixes: [...record.fixes],
     activeIntervals: [...record.activeIntervals],
-    steps: { live: [...record.stepIntervals], history: [], catchUp: [] },
+    steps: { live: [...record.stepIntervals], history: [] },
   };
   const { startMs: startedAtMs, isMapOn } = firstInterval;
   const walk = await insertWalk(session, { id, type, planDayId, startedAtMs, isMapOn });

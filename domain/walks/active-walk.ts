@@ -6,8 +6,7 @@ import { type LiveReading, WalkMeter } from '../distance/walk-meter';
 import { MINUTE_MS, SECOND_MS } from '../time';
 import { type GpsSignal, rateGpsSignal } from './gps-signal';
 import type { UnrecordedPeriod } from './recovery';
-import { mergeStepLog } from './step-log';
-import { findGaps, sumDurationsMs } from './time-ranges';
+import { sumDurationsMs } from './time-ranges';
 import { toWalkRecord, type WalkLog } from './walk-log';
 
 /** Consecutive live counts are stored as one interval of about this length. */
@@ -109,14 +108,6 @@ export class ActiveWalk {
     this.stepCount += steps;
   }
 
-  /** Adds the sensor's total for a background period, unless that period includes a pause. */
-  addCatchUpSteps(total: StepInterval): void {
-    if (total.endMs <= total.startMs || findGaps(total, this.log.activeIntervals).length > 0)
-      return;
-    this.log.steps.catchUp.push(total);
-    this.remeasure();
-  }
-
   setStepHistory(history: StepInterval[]): void {
     if (history === this.log.steps.history) return;
     this.log.steps.history = history;
@@ -166,7 +157,7 @@ export class ActiveWalk {
   }
 
   private countSteps(): number {
-    const timeline = new StepTimeline(mergeStepLog(this.log.steps));
+    const timeline = new StepTimeline(toWalkRecord(this.log).stepIntervals);
     return computeSum(this.log.activeIntervals.map((range) => timeline.countSteps(range).steps));
   }
 }

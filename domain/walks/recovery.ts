@@ -1,9 +1,11 @@
 import type { StepInterval } from '../distance/types';
 import { MINUTE_MS } from '../time';
-import { MIN_WALKING_CADENCE_SPM, sumSteps } from './step-log';
+import { sumSteps } from './step-log';
 
 /** A wait at a crossing is shorter than this. A longer break ends the continuous stepping. */
 export const MAX_BREAK_MS = 3 * MINUTE_MS;
+/** A lower cadence is a shuffle or sensor noise, not walking. */
+const MIN_WALKING_CADENCE_SPM = 20;
 /** Converts the steps of the last, partly idle minute to a duration. */
 const TYPICAL_CADENCE_SPM = 100;
 

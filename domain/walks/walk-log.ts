@@ -1,5 +1,5 @@
 import type { ActiveInterval, RouteFix, WalkerProfile, WalkRecord } from '../distance/types';
-import { mergeStepLog, type StepLog } from './step-log';
+import type { StepLog } from './step-log';
 import type { WalkType } from './walk-types';
 
 /** Everything that the recorder stores while it records. Each array is in time order. */
@@ -10,11 +10,11 @@ export interface WalkLog {
 }
 
 export function createEmptyLog(): WalkLog {
-  return { fixes: [], activeIntervals: [], steps: { live: [], history: [], catchUp: [] } };
+  return { fixes: [], activeIntervals: [], steps: { live: [], history: [] } };
 }
 
 export function toWalkRecord({ fixes, activeIntervals, steps }: WalkLog): WalkRecord {
-  return { fixes, activeIntervals, stepIntervals: mergeStepLog(steps) };
+  return { fixes, activeIntervals, stepIntervals: [...steps.live, ...steps.history] };
 }
 
 export function toWalkerProfile(walk: {

@@ -30,11 +30,13 @@ export class LocationController {
   private async applyRequiredState(): Promise<void> {
     const { locationTracker, lifecycle } = this.services;
     this.access = await locationTracker.getAccess();
+    // Android cannot start updates in the background, so required ones are left as they are.
+    if (this.isRequired() && !lifecycle.isForeground()) return;
     // Approximate fixes never pass the accuracy filter, so they would only drain the battery.
     if (!this.isRequired() || this.access !== 'precise') {
       if (this.updateState !== 'stopped') await locationTracker.stop();
       this.updateState = 'stopped';
-    } else if (this.updateState !== 'running' && lifecycle.isForeground()) {
+    } else if (this.updateState !== 'running') {
       await locationTracker.start();
       this.updateState = 'running';
     }

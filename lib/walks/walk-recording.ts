@@ -76,7 +76,8 @@ export class WalkRecording {
   }
 
   enterBackground(): Promise<void> {
-    this.liveSteps.suspend(this.advance());
+    this.liveSteps.flush(this.advance());
+    this.liveSteps.disconnect();
     return this.update({ mustSave: this.walk.isRecording });
   }
 

@@ -14,7 +14,6 @@ interface SavePosition {
   fixCount: number;
   intervalCount: number;
   liveCount: number;
-  catchUpCount: number;
   history: StepInterval[];
 }
 
@@ -70,7 +69,6 @@ function getPosition({ fixes, activeIntervals, steps }: WalkLog): SavePosition {
     fixCount: fixes.length,
     intervalCount: activeIntervals.length,
     liveCount: steps.live.length,
-    catchUpCount: steps.catchUp.length,
     history: steps.history,
   };
 }
@@ -82,7 +80,6 @@ function getChanges({ fixes, activeIntervals, steps }: WalkLog, saved: SavePosit
     activeIntervals: activeIntervals.slice(Math.max(0, saved.intervalCount - 1)),
     steps: {
       live: steps.live.slice(Math.max(0, saved.liveCount - 1)),
-      catchUp: steps.catchUp.slice(saved.catchUpCount),
       history: [],
     },
   };

@@ -14,7 +14,7 @@ interface FinishDialogProps {
 /** Confirms Finish. The walk keeps recording until then. */
 export function FinishDialog({ isOpen, noun, onCancel }: FinishDialogProps): ReactElement {
   const { finish, discard, isAccidental } = useWalkEnding();
-  const sharedProps = { isOpen, onCancel, cancelLabel: 'Keep going' };
+  const sharedProps = { isOpen, onCancel, cancelLabel: 'Not yet' };
   return isAccidental ? (
     <Dialog
       {...sharedProps}

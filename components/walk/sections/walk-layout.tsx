@@ -7,7 +7,7 @@ import { useBottomPadding } from '@/components/ui/use-bottom-padding';
 import type { MapInsets } from '@/lib/device/map/route-map-props';
 import { RADII, SPACING } from '@/lib/theme';
 
-const MIN_MAP_HEIGHT = 96;
+const MIN_MAP_HEIGHT = 112;
 
 interface WalkLayoutProps {
   /** Fills the top of the screen, behind the controls. */

@@ -43,7 +43,7 @@ export async function loadStepLog(session: Session, walkId: string): Promise<Ste
     .from(walkSteps)
     .where(eq(walkSteps.walkId, walkId))
     .orderBy(walkSteps.source, walkSteps.startMs);
-  const stepLog: StepLog = { live: [], history: [], catchUp: [] };
+  const stepLog: StepLog = { live: [], history: [] };
   for (const { source, startMs, endMs, steps } of rows) {
     stepLog[source].push({ startMs, endMs, steps });
   }

@@ -26,7 +26,10 @@ export async function sumWalkTotals(session: Session, range: TimeRange): Promise
 }
 
 /** Walks never overlap, so only the last one that started before `range` can reach into it. */
-async function listOverlappingWalks(session: Session, range: TimeRange): Promise<TimedWalk[]> {
+export async function listOverlappingWalks(
+  session: Session,
+  range: TimeRange,
+): Promise<TimedWalk[]> {
   const { id, startedAtMs, endedAtMs, steps, distanceM, kcal, durationSec } = walks;
   const columns = { id, startedAtMs, endedAtMs, steps, distanceM, kcal, durationSec };
   const isFinished = eq(walks.status, 'finished');
