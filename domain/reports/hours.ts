@@ -12,8 +12,8 @@ type DerivedMetric = Exclude<SummedMetric, 'steps' | 'water'>;
 
 export interface ActivityHour extends TimeRange {
   steps: number;
-  /** The share of the recorded walks that falls in this hour. */
-  walks: WalkTotals;
+  /** The share of the recorded walks that falls in this hour, if any does. */
+  walks?: WalkTotals;
 }
 
 /** Splits `day` into hours counted from its start: 23 or 25 of them at a clock change. */
@@ -48,8 +48,8 @@ export function distributeDayTotal(
   const parts = hours.map(({ startMs, endMs, steps, walks }) => ({
     startMs,
     endMs,
-    walkValue: getWalkValue(metric, walks),
-    passiveSteps: Math.max(0, steps - walks.steps),
+    walkValue: walks ? getWalkValue(metric, walks) : 0,
+    passiveSteps: Math.max(0, steps - (walks?.steps ?? 0)),
   }));
   const walkValueSum = computeSum(parts.map((part) => part.walkValue));
   const passiveStepSum = computeSum(parts.map((part) => part.passiveSteps));

@@ -8,6 +8,11 @@ function selectMetric(page, name) {
   return page.getByRole('radio', { name }).click();
 }
 
+async function captureReport(page, name, chartTitle) {
+  await page.getByRole('img', { name: chartTitle }).waitFor();
+  await captureScreen(page, name);
+}
+
 function setDatabaseFault(page, fault) {
   return page.evaluate((value) => (window.paceful.databaseFaults.state.fault = value), fault);
 }
@@ -18,40 +23,42 @@ test('every period of steps', async ({ page }) => {
   await captureScreen(page, 'reports-week');
 
   await selectPeriod(page, 'Day');
-  await captureScreen(page, 'reports-day');
+  await captureReport(page, 'reports-day', 'Steps chart, Sunday');
 
   await selectPeriod(page, 'Month');
   await page.getByRole('button', { name: 'Previous month' }).click();
   await page.getByRole('img', { name: /Steps chart, December/ }).click();
   await captureScreen(page, 'reports-month');
 
-  await page.getByRole('button', { name: /31.*2026/ }).scrollIntoViewIfNeeded();
+  await page
+    .getByRole('button', { name: /31.*2026/ })
+    .evaluate((day) => day.scrollIntoView({ block: 'center' }));
   await captureScreen(page, 'reports-calendar');
 
   await selectPeriod(page, 'Year');
-  await captureScreen(page, 'reports-year');
+  await captureReport(page, 'reports-year', 'Steps chart, 2026');
 });
 
 test('the other metrics', async ({ page }) => {
   await openApp(page, { route: '/reports', dayCount: 400 });
   await selectMetric(page, 'Water');
-  await captureScreen(page, 'reports-water-week');
+  await captureReport(page, 'reports-water-week', 'Water chart, 4');
 
   await selectMetric(page, 'Distance');
   await selectPeriod(page, 'Day');
-  await captureScreen(page, 'reports-distance-day');
+  await captureReport(page, 'reports-distance-day', 'Distance chart, Sunday');
 
   await selectMetric(page, 'Active minutes');
   await selectPeriod(page, 'Month');
-  await captureScreen(page, 'reports-active-month');
+  await captureReport(page, 'reports-active-month', 'Active minutes chart, January');
 
   await selectMetric(page, 'Weight');
   await selectPeriod(page, 'Year');
   await page.getByRole('button', { name: 'Previous year' }).click();
-  await captureScreen(page, 'reports-weight-year');
+  await captureReport(page, 'reports-weight-year', 'Weight chart, 2026');
 
   await selectMetric(page, 'Water');
-  await captureScreen(page, 'reports-water-year');
+  await captureReport(page, 'reports-water-year', 'Water chart, 2026');
 });
 
 test('a tap and a drag show a value', async ({ page }) => {

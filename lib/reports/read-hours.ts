@@ -4,7 +4,7 @@ import type { HourValue, SummedMetric } from '@/domain/reports/report';
 
 import type { Session } from '../database/database';
 import { listHourlySteps } from '../database/repositories/hourly-steps';
-import { sumWalkTotals } from '../database/repositories/walk-totals';
+import { listOverlappingWalks, sumWalkTotals } from '../database/repositories/walk-totals';
 import { listWaterEntries } from '../database/repositories/water';
 
 /** Returns the value of `metric` in each hour of `day`. */
@@ -27,21 +27,18 @@ export async function readHours(
     rows.map(({ startMs, steps }) => ({ atMs: startMs, value: steps })),
   );
   if (metric === 'steps') return stepHours;
-  return distributeDayTotal(metric, day, await addWalkTotals(session, stepHours));
-}
 
-/** Bisects `stepHours`, so that a run of hours without a walk costs one lookup. */
-async function addWalkTotals(session: Session, stepHours: HourValue[]): Promise<ActivityHour[]> {
-  const walks = await sumWalkTotals(session, {
-    startMs: Math.min(...stepHours.map((hour) => hour.startMs)),
-    endMs: Math.max(...stepHours.map((hour) => hour.endMs)),
-  });
-  if (stepHours.length <= 1 || walks.durationSec === 0) {
-    return stepHours.map(({ value: steps, ...range }) => ({ ...range, steps, walks }));
+  const dayWalks = await listOverlappingWalks(session, day);
+  const hours: ActivityHour[] = [];
+  for (const { value: steps, ...range } of stepHours) {
+    const hasWalk = dayWalks.some(
+      (walk) => walk.startedAtMs < range.endMs && walk.endedAtMs > range.startMs,
+    );
+    hours.push({
+      ...range,
+      steps,
+      walks: hasWalk ? await sumWalkTotals(session, range) : undefined,
+    });
   }
-  const middleIndex = Math.floor(stepHours.length / 2);
-  return [
-    ...(await addWalkTotals(session, stepHours.slice(0, middleIndex))),
-    ...(await addWalkTotals(session, stepHours.slice(middleIndex))),
-  ];
+  return distributeDayTotal(metric, day, hours);
 }

@@ -47,7 +47,7 @@ export function WeightTrendCard(): ReactElement {
 
   return (
     <Card className="gap-gap">
-      <View className="-mb-gap flex-row flex-wrap items-center justify-between gap-x-gap gap-y-1">
+      <View className="-mb-2 flex-row flex-wrap items-center justify-between gap-x-gap gap-y-1">
         <View accessible>
           <Figure {...formatter.formatMetricParts('weight', weightKg)} />
           <Text variant="caption" color="muted">
@@ -80,7 +80,7 @@ function SeriesChart({ series: { weights, dateRange } }: { series: WeightSeries 
         icon="scale-outline"
         color="weight"
         title="No recent weights"
-        message="Add a weight to see your trend here."
+        message="Add a weight to see your trend."
       />
     );
   }

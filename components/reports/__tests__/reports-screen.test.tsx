@@ -1,7 +1,5 @@
-// Gesture Handler binds `setImmediate` on load, which must precede the first test's fake timers.
-import 'react-native-gesture-handler';
-
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { insertSampleHistory } from '@/dev/sample-data/history';
@@ -65,7 +63,9 @@ test('a tap on the chart shows the value of the nearest bar', async () => {
   await fireEvent(canvasFrame, 'layout', { nativeEvent: { layout: { width: 350, height: 204 } } });
   await flushUpdates();
 
-  await act(() => fireGestureHandler(getByGestureTestId('chart-tap'), [{ x: 225 }]));
+  await act(() =>
+    fireGestureHandler(getByGestureTestId('chart-tap'), [{ state: State.ACTIVE, x: 225 }]),
+  );
 
   expect(
     screen.getByText('Fri 8 Jan: 11,020 steps', { includeHiddenElements: true }),

@@ -13,7 +13,7 @@ interface FirstRecordPrompt {
 }
 
 const ACTIVITY_PROMPT: FirstRecordPrompt = {
-  message: 'Take a walk with your phone, and your trends will show up here.',
+  message: 'Walk with your phone to see your trends.',
   actionLabel: 'See today',
   href: '/',
 };
@@ -24,12 +24,12 @@ const PROMPTS: Record<Metric, FirstRecordPrompt> = {
   calories: ACTIVITY_PROMPT,
   activeMinutes: ACTIVITY_PROMPT,
   water: {
-    message: 'Log a drink, and your trends will show up here.',
+    message: 'Log a drink to see your trends.',
     actionLabel: 'Log water',
     href: '/water',
   },
   weight: {
-    message: 'Add a weight, and your trend will show up here.',
+    message: 'Add a weight to see your trend.',
     actionLabel: 'Open Body',
     href: '/body',
   },

@@ -49,7 +49,7 @@ export function WeightReportView({ report, paging }: WeightReportViewProps): Rea
           <EmptyState
             icon="scale-outline"
             color="weight"
-            title={`No weight this ${period.kind}`}
+            title={`No weight for this ${period.kind}`}
             message="You can add one for any day up to today."
             action={{ label: 'Open Body', onPress: () => router.navigate('/body') }}
             actionVariant="secondary"
