@@ -6,7 +6,7 @@ export const PACE_TOLERANCE = 0.1;
 const CADENCE_INTERCEPT_SPM = 186;
 const CADENCE_SLOPE_SPM = 0.1;
 
-export type PaceVerdict = 'slow' | 'onPace' | 'fast';
+type PaceVerdict = 'slow' | 'onPace' | 'fast';
 
 export interface Effort {
   /** The unit of `actual` and `target`: seconds per kilometre, or steps per minute. */

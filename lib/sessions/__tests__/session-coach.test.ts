@@ -205,6 +205,22 @@ describe('timeline', () => {
     expect(walk).toMatchObject({ durationSec: 320, skippedSegmentIds: ['warmup'] });
   });
 
+  test('confirmed steps after a kill finish the session at its end, not at theirs', async () => {
+    const { phone, runtime, walkId } = await startSession({ locationAccess: 'denied' });
+    await killRuntime(phone, runtime);
+    await new SimulatedWalker(phone).walk({ durationSec: 900 });
+    const newRuntime = await startRuntime(phone);
+    await advanceSeconds(0);
+
+    await newRuntime.walkRecorder.resolveUnrecordedPeriod(true);
+    await advanceSeconds(0);
+
+    expect(await readSession(newRuntime, walkId)).toMatchObject({
+      walk: { status: 'finished', durationSec: 360 },
+      day: { status: 'done' },
+    });
+  });
+
   test('a second tap on a skipped segment does not skip the next', async () => {
     const { runtime, walkId } = await startSession();
 
