@@ -1,13 +1,16 @@
 import fc from 'fast-check';
 
 import { loadSampleData } from '@/dev/sample-data/load-sample-data';
+import { SimulatedWalker } from '@/dev/simulated/walk-simulation';
 import { getNumberLimits } from '@/domain/backup/value-rules';
 import { backUpToText, createIdleRuntime, restoreContent } from '@/test/backup-helpers';
 import { readAllRows } from '@/test/database-rows';
+import { createTestPhone } from '@/test/test-phone';
 
 import { createRowInserter } from '../../database/repositories/table-rows';
 import { deleteUserData } from '../../database/repositories/user-data';
 import { eraseAllData } from '../../erase/erase-all-data';
+import { startRuntime } from '../../runtime/runtime';
 import { BACKUP_TABLES } from '../backup-tables';
 
 const dateArbitrary = fc
@@ -93,4 +96,22 @@ test('field case 21: back up, erase and restore twice; a truncated file changes 
     problem: 'truncated',
   });
   expect(await readAllRows(app.phone)).toEqual(expected);
+});
+
+test('the rows that the running app writes during a walk pass validation', async () => {
+  const phone = await createTestPhone();
+  const runtime = await startRuntime(phone);
+  const walker = new SimulatedWalker(phone, jest.advanceTimersByTimeAsync);
+  await runtime.walkRecorder.startWalk({ type: 'walk' });
+  await walker.walk({ durationSec: 150 });
+  await walker.walk({ durationSec: 45, hasSignal: false });
+  await runtime.walkRecorder.finishWalk();
+  await runtime.stop();
+  const target = await createIdleRuntime();
+
+  await restoreContent(target, await backUpToText({ phone, runtime }));
+
+  const expected = await readAllRows(phone);
+  expect(expected.route_points).not.toEqual([]);
+  expect((await readAllRows(target.phone)).route_points).toEqual(expected.route_points);
 });
