@@ -38,7 +38,7 @@ export function getFieldUnit(field: NumericField, units: UnitSystem): DisplayUni
   return metric === null ? YEAR : getDisplayUnit(metric, units);
 }
 
-/** Rounds `storedLimits` as any value of `unit` is shown, but never to zero (1 ml in fl oz). */
+/** Rounds `storedLimits` to the precision of `unit`, but never to zero (1 ml in fl oz). */
 function getDisplayLimits(storedLimits: Limits, unit: DisplayUnit): Limits {
   return {
     min: Math.max(convertToUnit(storedLimits.min, unit), 1 / 10 ** unit.fractionDigits),
