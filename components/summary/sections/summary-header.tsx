@@ -20,10 +20,11 @@ export function SummaryHeader({
 }: SummaryHeaderProps): ReactElement {
   const start = useFormatStart()(walk.startedAtMs);
   const { name } = WALK_LABELS[walk.type];
+  const outcome = planDay?.status === 'skipped' ? 'saved' : 'done';
   return (
     <TabHeader
       eyebrow={planDay ? `${start} · Day ${planDay.dayNumber} · ${planDay.theme}` : start}
-      title={isJustFinished ? `${name} done` : name}
+      title={isJustFinished ? `${name} ${outcome}` : name}
       actions={onShare && <IconButton icon="share-outline" label="Share route" onPress={onShare} />}
     />
   );
