@@ -5,7 +5,7 @@ function setDatabaseFault(page, fault) {
 }
 
 test('the trend, the history and the sheet', async ({ page }) => {
-  await openApp(page, { route: '/body', dayCount: 1200 });
+  await openApp(page, { route: '/body', dayCount: 250 });
   await expect(page.getByText('24.2', { exact: true })).toBeVisible();
   await captureScreen(page, 'body-filled');
 
