@@ -14,7 +14,7 @@ import { getActiveWalkRoute, getCelebrationRoute } from './walk-routes';
 /** Offers a walk that a killed process left unfinished: first its unrecorded steps, then its end. */
 export function WalkRecoveryDialog(): ReactElement | null {
   const { walkRecorder } = useRuntime();
-  const { formatTime, formatTimer, formatMetric } = useFormatter();
+  const { formatTime, formatMinutes, formatMetric } = useFormatter();
   const pathname = usePathname();
   const walk = useWalkRecorder((state) => state.recovery && state.walk);
   const period = useWalkRecorder(({ recovery }) => recovery?.unrecordedPeriod);
@@ -57,7 +57,7 @@ export function WalkRecoveryDialog(): ReactElement | null {
       isOpen
       icon={icon}
       title={`Pick up your ${noun}?`}
-      message={`Paceful closed before you finished. Your ${formatTimer(walk.activeSec)} and ${formatMetric('distance', walk.distanceM)} are saved.`}
+      message={`Paceful closed before you finished. Saved so far: ${formatMetric('distance', walk.distanceM)} in ${formatMinutes(walk.activeSec / 60)}.`}
       confirmLabel="Resume"
       onConfirm={() => resume.run()}
       secondaryAction={

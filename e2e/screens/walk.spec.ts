@@ -106,6 +106,7 @@ test('a walk killed while suspended', async ({ page }) => {
   await openApp(page, { route: '/walk' });
   await getButton(page, 'Turn map off').click();
   await getButton(page, 'Start walk').click();
+  await getButton(page, 'Finish').waitFor();
   await simulateWalk(page, { durationSec: 120 });
   await getButton(page, 'Minimise').click();
   await page.getByText('Walk in progress').waitFor();
@@ -117,6 +118,7 @@ test('a walk killed while suspended', async ({ page }) => {
 
   await captureText(page, 'Did you keep going?', 'walk-recovery-steps');
   await page.getByRole('button', { name: /^Yes, until/ }).click();
+  await expect(page.getByText(/in 12 min/)).toBeVisible();
   await captureText(page, 'Pick up your walk?', 'walk-recovery');
   await getButton(page, 'Finish and save').click();
   await page.waitForURL('**/summary/*');
