@@ -1,4 +1,4 @@
-import { expect, openApp, test } from './preview';
+import { expect, openApp, pressButton, test } from './preview';
 
 const WALK_TRACE = {
   name: 'short-walk',
@@ -10,8 +10,6 @@ const WALK_TRACE = {
     { timestampMs: 119_000, totalSteps: 234 },
   ],
 };
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 async function finishOnboarding(page) {
   await page.getByRole('radio', { name: /^Metric/ }).click();

@@ -84,3 +84,12 @@ async function writeScreenshots(page, baseName) {
     });
   }
 }
+
+export async function pressButton(page, name) {
+  await page.getByRole('button', { name, exact: true }).click();
+}
+
+/** `fault` is one of `DATABASE_FAULTS`. */
+export async function setDatabaseFault(page, fault) {
+  await page.evaluate((value) => (window.paceful.databaseFaults.state.fault = value), fault);
+}
