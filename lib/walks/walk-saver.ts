@@ -21,6 +21,8 @@ interface SavePosition {
 export class WalkSaver {
   private position: SavePosition;
   private isFailing = false;
+  /** A save that waits for the database, and will include every change made until it starts. */
+  private queuedSave: Promise<void> | null = null;
 
   constructor(
     private readonly core: Pick<RuntimeCore, 'database' | 'failures'>,
@@ -31,18 +33,9 @@ export class WalkSaver {
   }
 
   /** Never rejects: the first of consecutive failures is reported, and the next save catches up. */
-  async save(): Promise<void> {
-    try {
-      this.position = await this.core.database.write((session) => this.writeChanges(session));
-      this.isFailing = false;
-    } catch (error) {
-      const retry = (): void => {
-        this.isFailing = false;
-        void this.save();
-      };
-      if (!this.isFailing) this.core.failures.report(error, { message: FAILURE_MESSAGE, retry });
-      this.isFailing = true;
-    }
+  save(): Promise<void> {
+    this.queuedSave ??= this.commitChanges();
+    return this.queuedSave;
   }
 
   /** Writes the unsaved changes within the caller's transaction. Repeating it is harmless. */
@@ -61,6 +54,24 @@ export class WalkSaver {
       await updateWalk(session, this.walkId, { status, isMapOn });
     }
     return position;
+  }
+
+  private async commitChanges(): Promise<void> {
+    try {
+      this.position = await this.core.database.write((session) => {
+        this.queuedSave = null;
+        return this.writeChanges(session);
+      });
+      this.isFailing = false;
+    } catch (error) {
+      this.queuedSave = null;
+      const retry = (): void => {
+        this.isFailing = false;
+        void this.save();
+      };
+      if (!this.isFailing) this.core.failures.report(error, { message: FAILURE_MESSAGE, retry });
+      this.isFailing = true;
+    }
   }
 }
 

@@ -28,10 +28,13 @@ export function RecordingView({ type, onMinimize }: RecordingViewProps): ReactEl
   const gpsStatus = useWalkRecorder(({ walk }) => walk?.gpsStatus ?? 'off');
   const hasRoute = useWalkRecorder(({ walk }) => (walk?.route.length ?? 0) > 0);
   const [isConfirming, setIsConfirming] = useState(false);
-  const setMapOn = useAction((isMapOn: boolean) => walkRecorder.setMapOn(isMapOn));
-  const togglePause = useAction(
-    () => (isPaused ? walkRecorder.resumeWalk() : walkRecorder.pauseWalk()),
-    { onSuccess: () => services.haptics.play('impact') },
+  // The controls change before the save ends, so a press during it must not be ignored.
+  const setMapOn = useAction((isOn: boolean) => walkRecorder.setMapOn(isOn), {
+    allowsConcurrentCalls: true,
+  });
+  const setPaused = useAction(
+    (shouldPause: boolean) => (shouldPause ? walkRecorder.pauseWalk() : walkRecorder.resumeWalk()),
+    { allowsConcurrentCalls: true, onSuccess: () => services.haptics.play('impact') },
   );
   const { name, noun } = WALK_LABELS[type];
   const isMapOn = gpsStatus !== 'off';
@@ -70,7 +73,7 @@ export function RecordingView({ type, onMinimize }: RecordingViewProps): ReactEl
             <Button
               label={isPaused ? 'Resume' : 'Pause'}
               icon={isPaused ? 'play' : 'pause'}
-              onPress={() => togglePause.run()}
+              onPress={() => setPaused.run(!isPaused)}
             />
           </Columns>
         }

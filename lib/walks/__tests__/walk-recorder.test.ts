@@ -227,6 +227,21 @@ describe('cost', () => {
     expect(harness.state.walk.route.flat().length).toBeLessThanOrEqual(2000);
   });
 
+  test('saves that wait for a busy database are merged into one', async () => {
+    await harness.startWalk();
+    const { database } = harness.runtime;
+    let releaseDatabase;
+    void database.read(() => new Promise((resolve) => (releaseDatabase = resolve)));
+    let saveCount = 0;
+    database.watchCommits((names) => (saveCount += Number(names.has('walk_intervals'))));
+    await harness.wait(30);
+
+    releaseDatabase();
+    await harness.wait(0);
+
+    expect(saveCount).toBe(1);
+  });
+
   test('recording does not write the walks table, whose queries would repeat', async () => {
     await harness.startWalk();
     const changedTableNames = [];
