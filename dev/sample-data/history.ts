@@ -6,7 +6,7 @@ import { computeDayTotals } from '@/domain/activity/day-totals';
 import { calculateBmi } from '@/domain/body/bmi';
 import type { WeightEntry } from '@/domain/body/weight-entry';
 import { addDaysToKey, getLocalDayRange, listDateKeys, toDateKey } from '@/domain/date-keys';
-import { computeSum } from '@/domain/distance/arrays';
+import { computeSum } from '@/domain/arrays';
 import { clampToLimits, INPUT_LIMITS } from '@/domain/input/limits';
 import type { Profile } from '@/domain/profile';
 import { HOUR_MS } from '@/domain/time';

@@ -1,4 +1,4 @@
-import { computeSum } from '@/domain/distance/arrays';
+import { computeSum } from '@/domain/arrays';
 import type { Coordinate, WalkRecord } from '@/domain/distance/types';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 

@@ -1,4 +1,4 @@
-import { computeSum, pairConsecutive } from './arrays';
+import { computeSum, pairConsecutive } from '../arrays';
 import type { Coordinate } from './types';
 
 const EARTH_RADIUS_M = 6_371_000;

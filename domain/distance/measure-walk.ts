@@ -1,4 +1,4 @@
-import { computeSum } from './arrays';
+import { computeSum } from '../arrays';
 import { measurePathM } from './geometry';
 import { StepTimeline } from './step-timeline';
 import { selectStride } from './stride';

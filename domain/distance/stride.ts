@@ -1,4 +1,4 @@
-import { computeMedian } from './arrays';
+import { computeMedian } from '../arrays';
 import type { WalkerProfile } from './types';
 
 /** The median of three samples is the first that one faulty sample cannot move. */

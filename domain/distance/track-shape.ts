@@ -1,4 +1,4 @@
-import { computeMedian, computeQuantile, computeSum, pairConsecutive } from './arrays';
+import { computeMedian, computeQuantile, computeSum, pairConsecutive } from '../arrays';
 import { measureDisplacementM, measureHaversineM, measurePathM } from './geometry';
 import type { RouteFix } from './types';
 

@@ -1,6 +1,6 @@
 import type { Day, WalkTotals } from '../activity/day';
 import { getLocalDayRange } from '../date-keys';
-import { computeSum } from '../distance/arrays';
+import { computeSum } from '../arrays';
 import { clampToLimits } from '../input/limits';
 import { type DateKey, HOUR_MS, type TimeRange } from '../time';
 import { ACTIVITY_FIELDS, type HourValue, type SummedMetric } from './report';

@@ -1,5 +1,5 @@
 import type { DatedWeight } from '../body/weight-entry';
-import { computeSum } from '../distance/arrays';
+import { computeSum } from '../arrays';
 
 export interface WeightSummary {
   averageKg: number;

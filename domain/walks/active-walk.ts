@@ -1,4 +1,4 @@
-import { computeSum } from '../distance/arrays';
+import { computeSum } from '../arrays';
 import { DisplayRoute, type RouteSections } from '../distance/display-route';
 import { StepTimeline } from '../distance/step-timeline';
 import type { GpsFix, StepInterval, WalkerProfile } from '../distance/types';

@@ -1,4 +1,4 @@
-import { computeSum } from '../distance/arrays';
+import { computeSum } from '../arrays';
 import { StepTimeline } from '../distance/step-timeline';
 import type { StepInterval } from '../distance/types';
 import { getOverlapMs, type TimeRange } from '../time';

@@ -1,4 +1,4 @@
-import { computeSum } from '../distance/arrays';
+import { computeSum } from '../arrays';
 import type { TimeRange } from '../time';
 
 export function sumDurationsMs(ranges: readonly TimeRange[]): number {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { toDateKey } from '@/domain/date-keys';
-import { computeSum } from '@/domain/distance/arrays';
+import { computeSum } from '@/domain/arrays';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { WalkMonth } from '@/lib/database/repositories/walk-history';
 

@@ -1,4 +1,4 @@
-import { computeSum } from '@/domain/distance/arrays';
+import { computeSum } from '@/domain/arrays';
 import { listDays } from '@/lib/database/repositories/days';
 import { listHourlySteps } from '@/lib/database/repositories/hourly-steps';
 import { getWaterTotalMl } from '@/lib/database/repositories/water';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { computeSum, pairConsecutive } from '../arrays';
+import { computeSum, pairConsecutive } from '../../arrays';
 import { measurePathM } from '../geometry';
 import { measureWalk } from '../measure-walk';
 import { computeSplits } from '../splits';

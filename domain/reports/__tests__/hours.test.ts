@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { computeDayTotals } from '@/domain/activity/day-totals';
 import { getLocalDayRange } from '@/domain/date-keys';
-import { computeSum } from '@/domain/distance/arrays';
+import { computeSum } from '@/domain/arrays';
 import { HOUR_MS } from '@/domain/time';
 import { setTimeZone } from '@/test/time-zone';
 

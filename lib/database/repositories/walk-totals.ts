@@ -1,6 +1,6 @@
 import { and, desc, eq, gte, lt } from 'drizzle-orm';
 
-import { computeSum } from '@/domain/distance/arrays';
+import { computeSum } from '@/domain/arrays';
 import { getOverlapMs, type TimeRange } from '@/domain/time';
 import { sumDurationsMs } from '@/domain/walks/time-ranges';
 

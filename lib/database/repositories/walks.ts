@@ -1,6 +1,6 @@
 import { desc, eq, inArray } from 'drizzle-orm';
 
-import { computeMedian } from '@/domain/distance/arrays';
+import { computeMedian } from '@/domain/arrays';
 import type { WalkType } from '@/domain/walks/walk-types';
 
 import type { Session } from '../database';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { insertSampleHistory } from '@/dev/sample-data/history';
 import { SAMPLE_PROFILE } from '@/dev/sample-data/profile';
-import { computeSum } from '@/domain/distance/arrays';
+import { computeSum } from '@/domain/arrays';
 import { getPeriod } from '@/domain/reports/periods';
 import { summarizeDays } from '@/domain/reports/summary';
 import { insertProfile } from '@/lib/database/repositories/profile';
