@@ -172,7 +172,7 @@ CREATE TABLE `walks` (
 );
 --> statement-breakpoint
 CREATE INDEX `walks_status_started` ON `walks` (`status`,`started_at_ms`);--> statement-breakpoint
-CREATE INDEX `walks_status_type_started` ON `walks` (`status`,`type`,`started_at_ms`);--> statement-breakpoint
+CREATE INDEX `walks_status_type_started` ON `walks` (`status`,`type`,`started_at_ms`,`distance_m`,`duration_sec`);--> statement-breakpoint
 CREATE INDEX `walks_plan_day` ON `walks` (`plan_day_id`);--> statement-breakpoint
 CREATE INDEX `walks_pending_steps` ON `walks` (`has_pending_steps`);--> statement-breakpoint
 CREATE TABLE `water_entries` (

@@ -10,4 +10,4 @@ import m0000 from './0000_initial.sql';
     }
   }
   // revision a3c86c56
-// revision 89a3cdcc
+// revision 358efc75
