@@ -1,1 +1,1 @@
-export { WalkScreen as default } from '@/components/walk/walk-screen';
+export { FreeWalkScreen as default } from '@/components/free-walk/free-walk-screen';

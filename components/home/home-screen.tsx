@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { WeightTile } from '@/components/body/weight-tile';
 import { BackupPrompt } from '@/components/data/backup-prompt';
+import { StartWalkTile } from '@/components/free-walk/start-walk-tile';
 import { PlanSessionCard } from '@/components/plans/plan-session-card';
 import { AdSlot } from '@/components/purchases/ad-slot';
 import { Columns } from '@/components/ui/columns';
 import { Screen } from '@/components/ui/screen';
-import { StartWalkTile } from '@/components/walk/start-walk-tile';
 import { WaterTile } from '@/components/water/water-tile';
 
 import { FirstPlanCard } from './sections/first-plan-card';
@@ -24,18 +24,18 @@ export function HomeScreen(): ReactElement {
   return (
     <>
       <Screen header={<HomeHeader date={date} />}>
-        <TrackingNotice />
         {isLoading ? <GoalRingSkeleton /> : <GoalRing metric={metric} onPress={showNextMetric} />}
-        {isEmpty && <FirstPlanCard title="0 steps today" />}
         {!isEmpty && !isLoading && <SecondaryFigures ringMetric={metric} />}
+        <TrackingNotice />
+        {isEmpty && <FirstPlanCard title="0 steps today" />}
         <WeekStrip date={date} metric={metric} />
-        {needsFirstPlan && !isEmpty && <FirstPlanCard title="Walk with a plan" />}
         <PlanSessionCard />
         <Columns gap={8}>
           <StartWalkTile />
           <WaterTile />
           <WeightTile />
         </Columns>
+        {needsFirstPlan && !isEmpty && <FirstPlanCard title="Walk with a plan" />}
         <BackupPrompt />
         <AdSlot />
       </Screen>

@@ -1,12 +1,10 @@
 import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { useIsLargeText } from '@/components/ui/font-scaling';
-import { Icon, type IconName } from '@/components/ui/icon';
-import { IconBadge } from '@/components/ui/icon-badge';
+import { InfoCard } from '@/components/ui/info-card';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { toDateKey } from '@/domain/date-keys';
@@ -19,12 +17,6 @@ import { useToday } from '@/hooks/use-today';
 import { findLastDoneAtMs, PLAN_TABLES } from '@/lib/database/repositories/plans';
 
 import { StartDayButton } from './sections/start-day-button';
-
-interface CardText {
-  eyebrow: string;
-  title: string;
-  details: string;
-}
 
 /** Home's "Today's plan session". Renders nothing until a plan exists. */
 export function PlanSessionCard(): ReactElement | null {
@@ -42,11 +34,13 @@ function NextDayCard({ day }: { day: PlanDay }): ReactElement {
 
   if (isDoneToday) {
     return (
-      <StatusCard
+      <InfoCard
+        color="success"
+        onPress={openPlans}
         icon="checkmark"
         eyebrow="Today's plan session"
         title="Done for today"
-        details={`Next: ${day.theme} · ${duration}`}
+        caption={`Next: ${day.theme} · ${duration}`}
       />
     );
   }
@@ -56,11 +50,12 @@ function NextDayCard({ day }: { day: PlanDay }): ReactElement {
         onPress={() => router.push(`/plan-day/${day.id}`)}
         className={clsx(!isLargeText && 'flex-1')}
       >
-        <CardLines
-          eyebrow={`Today's plan session · Day ${day.dayNumber}`}
-          title={day.theme}
-          details={`${duration} · ${formatter.formatPace(getMainSegment(day).targetPaceSecPerKm)}`}
-        />
+        <Text variant="caption" color="muted">{`Today’s plan session · Day ${day.dayNumber}`}</Text>
+        <Text variant="heading">{day.theme}</Text>
+        <Text
+          variant="small"
+          color="muted"
+        >{`${duration} · ${formatter.formatPace(getMainSegment(day).targetPaceSecPerKm)}`}</Text>
       </Pressable>
       <StartDayButton day={day} size="compact" icon="play" />
     </Card>
@@ -69,39 +64,19 @@ function NextDayCard({ day }: { day: PlanDay }): ReactElement {
 
 function CompletedWeekCard({ plan }: { plan: Plan }): ReactElement {
   return (
-    <StatusCard
+    <InfoCard
+      color="success"
+      onPress={openPlans}
       icon="trophy"
       eyebrow={`${countDays(plan.days, 'done')} of ${PLAN_DAY_COUNT} days done`}
       title={`Week ${plan.weekIndex} complete`}
-      details="Ready to plan the next one?"
+      caption="Ready to plan the next one?"
     />
   );
 }
 
-function StatusCard({ icon, ...text }: CardText & { icon: IconName }): ReactElement {
-  return (
-    <Card onPress={() => router.navigate('/plans')} className="flex-row items-center gap-gap">
-      <IconBadge icon={icon} color="success" />
-      <View className="flex-1">
-        <CardLines {...text} />
-      </View>
-      <Icon name="chevron-forward" size={16} color="muted" />
-    </Card>
-  );
-}
-
-function CardLines({ eyebrow, title, details }: CardText): ReactElement {
-  return (
-    <>
-      <Text variant="caption" color="muted">
-        {eyebrow}
-      </Text>
-      <Text variant="heading">{title}</Text>
-      <Text variant="small" color="muted">
-        {details}
-      </Text>
-    </>
-  );
+function openPlans(): void {
+  router.navigate('/plans');
 }
 
 function useIsDoneToday(planId: string): boolean {

@@ -1,10 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '@/contexts/runtime-context';
+import { buildProductOffers, type Offer, VIDEO_OFFER } from '@/domain/purchases/offers';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { StoreError } from '@/lib/device/store/store-error';
-
-import { buildProductOffers, type Offer, VIDEO_OFFER } from './offers';
 
 export type StoreProblem = 'offline' | 'unavailable' | 'failed';
 

@@ -2,9 +2,9 @@ import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 
 import { useRuntime } from '@/contexts/runtime-context';
+import type { Offer, OfferId } from '@/domain/purchases/offers';
 import { useAction } from '@/hooks/use-action';
 
-import type { Offer, OfferId } from './offers';
 import type { PurchaseProblem } from './purchase-messages';
 import { type Offers, useOffers } from './use-offers';
 

@@ -1,12 +1,11 @@
 import type { ChartBar } from '@/components/charts/bar-plot';
 import type { Formatter } from '@/domain/format/formatter';
+import { WAKING_HOUR_COUNT } from '@/domain/reports/goal-progress';
 import { listClockHours } from '@/domain/reports/hours';
 import type { DayValue, SummedReport } from '@/domain/reports/report';
 import { averageByMonth } from '@/domain/reports/summary';
 import { isGoalMet, toDisplayValue } from '@/domain/units/conversions';
 
-/** The hourly goal line is the day's goal divided over this many hours. */
-export const WAKING_HOUR_COUNT = 16;
 const HOUR_LABEL_INTERVAL = 6;
 const DAY_LABEL_INTERVAL = 7;
 

@@ -1,12 +1,12 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useActiveWalkScreen } from '@/components/active-walk/use-active-walk-screen';
+import { getCelebrationRoute } from '@/components/active-walk/walk-routes';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/stack-header';
-import { useWalkScreen } from '@/components/walk/use-walk-screen';
-import { getCelebrationRoute } from '@/components/walk/walk-routes';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useWalkRecorder } from '@/hooks/use-walk-recorder';
 import { findSessionWalk } from '@/lib/database/repositories/sessions';
@@ -19,7 +19,7 @@ import { PlayerSkeleton } from './sections/player-skeleton';
 /** The parameter `planDayId` names a day that starts once location has been explained. */
 export function SessionScreen(): ReactElement | null {
   const { planDayId } = useLocalSearchParams<{ planDayId?: string }>();
-  const { type, hasEnded } = useWalkScreen();
+  const { type, hasEnded } = useActiveWalkScreen();
   const walkId = useWalkRecorder(({ walk }) => walk?.id);
   const finishedWalkId = useWalkRecorder((state) => state.finishedWalkId);
   if (hasEnded) return null;

@@ -2,7 +2,7 @@ import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { getCelebrationRoute } from '@/components/walk/walk-routes';
+import { getCelebrationRoute } from '@/components/active-walk/walk-routes';
 import { useRuntime } from '@/contexts/runtime-context';
 
 /** Opens the summary of a session that ends while minimized. Call it once, beside the routes. */

@@ -1,9 +1,9 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { WalkRecoveryDialog } from '@/components/active-walk/walk-recovery-dialog';
 import { useReminderTaps } from '@/components/reminders/use-reminder-taps';
 import { useCompletedSession } from '@/components/session/use-completed-session';
-import { WalkRecoveryDialog } from '@/components/walk/walk-recovery-dialog';
 
 import { useStackOptions } from './use-stack-options';
 

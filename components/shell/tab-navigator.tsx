@@ -1,8 +1,8 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 
+import { ActiveWalkBar } from '@/components/active-walk/active-walk-bar';
 import { TabBar } from '@/components/ui/tab-bar';
-import { ActiveWalkBar } from '@/components/walk/active-walk-bar';
 
 export function TabNavigator(): ReactElement {
   return (

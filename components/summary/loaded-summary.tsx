@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { RouteView } from '@/components/route/route-view';
-import { SegmentResultsCard } from '@/components/session/segment-results-card';
 import { Button } from '@/components/ui/button';
 import { Columns } from '@/components/ui/columns';
 import { Confetti } from '@/components/ui/confetti';
@@ -9,11 +8,12 @@ import { Dialog } from '@/components/ui/dialog';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { navigateBack } from '@/components/ui/stack-header';
-import { WALK_LABELS } from '@/components/walk/walk-labels';
+import { WALK_LABELS } from '@/components/ui/walk-labels';
 import type { WalkSummary } from '@/lib/walk-history/load-walk-summary';
 
 import { FiguresCard } from './sections/figures-card';
 import { PersonalBestCard } from './sections/personal-best-card';
+import { SegmentResultsCard } from './sections/segment-results-card';
 import { SplitsCard } from './sections/splits-card';
 import { SummaryHeader } from './sections/summary-header';
 import { useSummaryActions } from './use-summary-actions';

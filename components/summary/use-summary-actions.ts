@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { navigateBack } from '@/components/ui/stack-header';
-import { WALK_LABELS } from '@/components/walk/walk-labels';
+import { WALK_LABELS } from '@/components/ui/walk-labels';
 import { useRuntime } from '@/contexts/runtime-context';
 import { type Action, useAction } from '@/hooks/use-action';
 import type { WalkSummary } from '@/lib/walk-history/load-walk-summary';

@@ -1,1 +1,1 @@
-export { WalksScreen as default } from '@/components/walks/walks-screen';
+export { WalkHistoryScreen as default } from '@/components/walk-history/walk-history-screen';

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { View } from 'react-native';
 
 import { ChartText } from '@/components/charts/chart-labels';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
+import { SCALE_MARKER_SIZE, ScaleMarker } from '@/components/ui/scale-marker';
 import { Text } from '@/components/ui/text';
-import { useAnimatedValue } from '@/components/ui/use-animated-value';
 import { useProfile } from '@/contexts/profile-context';
 import { useTheme } from '@/contexts/theme-context';
 import { BMI_THRESHOLDS, type BmiCategory, calculateBmi, getBmiCategory } from '@/domain/body/bmi';
@@ -23,8 +22,6 @@ const SCALE_SEGMENTS: { category: BmiCategory; min: number; max: number }[] = [
   { category: 'over', min: BMI_THRESHOLDS.over, max: BMI_THRESHOLDS.obese },
   { category: 'obese', min: BMI_THRESHOLDS.obese, max: SCALE_LIMITS.max },
 ];
-/** In points. */
-const MARKER_SIZE = 22;
 
 export function BmiCard(): ReactElement {
   const formatter = useFormatter();
@@ -50,8 +47,6 @@ export function BmiCard(): ReactElement {
 function BmiScale({ bmi }: { bmi: number }): ReactElement {
   const { colors } = useTheme();
   const formatter = useFormatter();
-  const markerPercent = useAnimatedValue(toScalePercent(bmi), toScalePercent(bmi));
-  const markerStyle = useAnimatedStyle(() => ({ left: `${markerPercent.get()}%` }));
   const thresholds = SCALE_SEGMENTS.slice(1).map(({ category, min }) => ({
     name: BMI_CATEGORY_STYLES[category].label,
     text: formatter.formatTrimmedNumber(min, 1),
@@ -61,7 +56,7 @@ function BmiScale({ bmi }: { bmi: number }): ReactElement {
 
   return (
     <View accessible role="img" aria-label={`BMI scale: ${description}`} className="gap-1">
-      <View className="flex-row items-center" style={{ height: MARKER_SIZE }}>
+      <View className="flex-row items-center" style={{ height: SCALE_MARKER_SIZE }}>
         {SCALE_SEGMENTS.map(({ category, min, max }) => {
           const opacity = category === getBmiCategory(bmi) ? 1 : OPACITY.soft;
           const color = applyOpacity(colors[BMI_CATEGORY_STYLES[category].color], opacity);
@@ -71,13 +66,7 @@ function BmiScale({ bmi }: { bmi: number }): ReactElement {
             </View>
           );
         })}
-        <Animated.View
-          style={[
-            styles.marker,
-            { backgroundColor: colors.primary, borderColor: colors.surface },
-            markerStyle,
-          ]}
-        />
+        <ScaleMarker percent={toScalePercent(bmi)} />
       </View>
       <View className="h-5">
         {thresholds.map(({ text, percent }) => (
@@ -98,14 +87,3 @@ function toScalePercent(bmi: number): number {
   const { min, max } = SCALE_LIMITS;
   return ((clampToLimits(bmi, SCALE_LIMITS) - min) / (max - min)) * 100;
 }
-
-const styles = StyleSheet.create({
-  marker: {
-    position: 'absolute',
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
-    marginLeft: -MARKER_SIZE / 2,
-    borderRadius: MARKER_SIZE / 2,
-    borderWidth: 3,
-  },
-});

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { useStartSession } from '@/components/session/use-start-session';
 import { Button } from '@/components/ui/button';
 import type { IconName } from '@/components/ui/icon';
 import type { PlanDay } from '@/domain/plans/plan';
-import { useStartSession } from '@/hooks/use-start-session';
 import { useWalkRecorder } from '@/hooks/use-walk-recorder';
 
 interface StartDayButtonProps {

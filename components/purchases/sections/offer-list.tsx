@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { OptionCard } from '@/components/ui/option-card';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
+import type { Offer } from '@/domain/purchases/offers';
 
-import type { Offer } from '../offers';
 import type { PaywallState } from '../use-paywall-screen';
 
 const OFFER_HEIGHT = 72;

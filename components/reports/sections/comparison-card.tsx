@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Card } from '@/components/ui/card';
-import { IconBadge } from '@/components/ui/icon-badge';
+import type { IconName } from '@/components/ui/icon';
+import { InfoCard } from '@/components/ui/info-card';
 import { METRIC_STYLES } from '@/components/ui/metric-styles';
-import { Text } from '@/components/ui/text';
 import type { Metric } from '@/domain/metrics';
+import type { ComparisonText } from '@/domain/reports/report-text';
 
-import type { ComparisonText } from '../report-text';
+const DIRECTION_ICONS: Record<ComparisonText['direction'], IconName> = {
+  up: 'trending-up',
+  down: 'trending-down',
+  equal: 'remove',
+  unknown: 'hourglass-outline',
+};
 
 interface ComparisonCardProps {
   metric: Metric;
@@ -16,14 +20,11 @@ interface ComparisonCardProps {
 
 export function ComparisonCard({ metric, comparison }: ComparisonCardProps): ReactElement {
   return (
-    <Card accessible className="flex-row items-center gap-gap">
-      <IconBadge icon={comparison.icon} color={METRIC_STYLES[metric].color} />
-      <View className="flex-1">
-        <Text weight="bold">{comparison.title}</Text>
-        <Text variant="caption" color="muted">
-          {comparison.detail}
-        </Text>
-      </View>
-    </Card>
+    <InfoCard
+      icon={DIRECTION_ICONS[comparison.direction]}
+      color={METRIC_STYLES[metric].color}
+      title={comparison.title}
+      caption={comparison.detail}
+    />
   );
 }

@@ -5,9 +5,9 @@ import { Figure } from '@/components/ui/figure';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import type { Report } from '@/domain/reports/report';
+import { formatPeriodTitle } from '@/domain/reports/report-text';
 import { useFormatter } from '@/hooks/use-formatter';
 
-import { formatPeriodTitle } from '../report-text';
 import type { Paging } from '../use-reports-screen';
 
 interface PeriodHeaderProps {

@@ -6,13 +6,16 @@ import { Card } from '@/components/ui/card';
 import { METRIC_STYLES } from '@/components/ui/metric-styles';
 import { Text } from '@/components/ui/text';
 import { useServices } from '@/contexts/runtime-context';
-import type { Formatter } from '@/domain/format/formatter';
 import type { SummedReport } from '@/domain/reports/report';
-import { listCountedDays, summarizeDays } from '@/domain/reports/summary';
+import {
+  describeGoalLine,
+  describeSummedComparison,
+  formatPeriodTitle,
+} from '@/domain/reports/report-text';
+import { summarizeDays } from '@/domain/reports/summary';
 import { useFormatter } from '@/hooks/use-formatter';
 
-import { buildReportBars, WAKING_HOUR_COUNT } from '../report-bars';
-import { describeSummedComparison, formatPeriodTitle } from '../report-text';
+import { buildReportBars } from '../report-bars';
 import type { Paging } from '../use-reports-screen';
 import { ComparisonCard } from './comparison-card';
 import { PeriodHeader } from './period-header';
@@ -61,16 +64,6 @@ export function SummedReportView({ report, paging }: SummedReportViewProps): Rea
       {comparison && <ComparisonCard metric={metric} comparison={comparison} />}
     </>
   );
-}
-
-function describeGoalLine(report: SummedReport, formatter: Formatter): string | null {
-  const countedDays = listCountedDays(report.days, report);
-  const goal = (countedDays.at(-1) ?? report.days.at(-1))?.goal;
-  if (!goal) return null;
-  const goalText = formatter.formatMetric(report.metric, goal);
-  if (report.period.kind === 'day') return `${goalText} over ${WAKING_HOUR_COUNT} hours`;
-  const isConstant = countedDays.every((day) => day.goal === goal);
-  return isConstant ? `${goalText} a day` : 'as it was on each day';
 }
 
 function GoalLegend({ caption }: { caption: string }): ReactElement {

@@ -4,6 +4,7 @@ import { Card } from '@/components/ui/card';
 import { Stat, StatRow } from '@/components/ui/stat';
 import type { Formatter } from '@/domain/format/formatter';
 import type { MeasurementParts } from '@/domain/format/measurement-formatter';
+import { getGoalRatio } from '@/domain/reports/goal-progress';
 import type { SummedMetric, SummedReport } from '@/domain/reports/report';
 import { listCountedDays, listGoalDates, summarizeValues } from '@/domain/reports/summary';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -70,9 +71,4 @@ function formatStat(
 ): Pick<MeasurementParts, 'value'> & { unit?: string } {
   const parts = formatter.formatMetricParts(metric, value);
   return metric === 'steps' ? { value: parts.value } : parts;
-}
-
-/** A goal that is not met never rounds up to 100%. */
-function getGoalRatio(value: number, goal: number, isMet: boolean): number {
-  return isMet ? Math.max(1, value / goal) : Math.min(0.99, value / goal);
 }

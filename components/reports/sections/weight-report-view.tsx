@@ -8,10 +8,10 @@ import { Stat, StatRow } from '@/components/ui/stat';
 import { Text } from '@/components/ui/text';
 import { containsDate } from '@/domain/reports/periods';
 import type { WeightReport } from '@/domain/reports/report';
+import { describeWeightComparison, formatPeriodTitle } from '@/domain/reports/report-text';
 import { summarizeWeights } from '@/domain/reports/weight-summary';
 import { useFormatter } from '@/hooks/use-formatter';
 
-import { describeWeightComparison, formatPeriodTitle } from '../report-text';
 import type { Paging } from '../use-reports-screen';
 import { ComparisonCard } from './comparison-card';
 import { PeriodHeader } from './period-header';

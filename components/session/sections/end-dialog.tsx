@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
+import { useWalkEnding } from '@/components/active-walk/use-walk-ending';
 import { Dialog } from '@/components/ui/dialog';
-import { useWalkEnding } from '@/components/walk/use-walk-ending';
 import type { PlanDay } from '@/domain/plans/plan';
+import { describeEnding } from '@/domain/sessions/ending-text';
 import { getSecondsUntilDone } from '@/domain/sessions/outcome';
 import type { Timeline } from '@/domain/sessions/timeline';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useWalkRecorder } from '@/hooks/use-walk-recorder';
 
-import { describeEnding } from '../ending-messages';
 import { useFinishSession } from '../use-finish-session';
 
 interface EndDialogProps {

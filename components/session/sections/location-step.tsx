@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { LocationPrompt } from '@/components/active-walk/location-prompt';
 import { Screen } from '@/components/ui/screen';
 import { navigateBack, StackHeader } from '@/components/ui/stack-header';
-import { LocationPrompt } from '@/components/walk/location-prompt';
 import { useRuntime } from '@/contexts/runtime-context';
 import { useAction } from '@/hooks/use-action';
-import { START_FAILURE_MESSAGE } from '@/hooks/use-start-session';
 
+import { START_FAILURE_MESSAGE } from '../use-start-session';
 import { PlayerSkeleton } from './player-skeleton';
 
 /** Explains location before the system's first prompt, then starts the day's session. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { useGpsExplanation } from '@/components/active-walk/use-gps-explanation';
+import { useLocationActions } from '@/components/active-walk/use-location-actions';
 import { Notice } from '@/components/ui/notice';
-import { useGpsExplanation } from '@/components/walk/use-gps-explanation';
-import { useLocationActions } from '@/components/walk/use-location-actions';
 import { useRuntime } from '@/contexts/runtime-context';
 import { useAction } from '@/hooks/use-action';
 import { usePermission } from '@/hooks/use-permission';

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { PauseButton } from '@/components/active-walk/pause-button';
 import { Button } from '@/components/ui/button';
 import { Columns } from '@/components/ui/columns';
 import { IconButton } from '@/components/ui/icon-button';
@@ -8,7 +9,6 @@ import { useRuntime } from '@/contexts/runtime-context';
 import type { PlanDay, Segment } from '@/domain/plans/plan';
 import type { Timeline } from '@/domain/sessions/timeline';
 import { useAction } from '@/hooks/use-action';
-import { useWalkRecorder } from '@/hooks/use-walk-recorder';
 
 import { SkipMainSetDialog } from './skip-main-set-dialog';
 
@@ -29,17 +29,12 @@ export function PlayerControls({
   segment,
   onEnd,
 }: PlayerControlsProps): ReactElement {
-  const { walkRecorder, sessionCoach, services } = useRuntime();
-  const isPaused = useWalkRecorder(({ walk }) => walk?.status === 'paused');
+  const { sessionCoach } = useRuntime();
   const hasFullLabel = useWindowDimensions().width >= MIN_FULL_LABEL_WIDTH && !onEnd;
   const [isConfirming, setIsConfirming] = useState(false);
   const skip = useAction((segmentId: string) => sessionCoach.skipSegment(segmentId), {
     failureMessage: "Couldn't skip. Your phone may be out of space.",
   });
-  const togglePause = useAction(
-    () => (isPaused ? walkRecorder.resumeWalk() : walkRecorder.pauseWalk()),
-    { onSuccess: () => services.haptics.play('impact') },
-  );
   const isMainSet = segment.kind === 'main';
 
   return (
@@ -53,11 +48,7 @@ export function PlayerControls({
           variant="secondary"
           onPress={() => (isMainSet ? setIsConfirming(true) : skip.run(segment.id))}
         />
-        <Button
-          label={isPaused ? 'Resume' : 'Pause'}
-          icon={isPaused ? 'play' : 'pause'}
-          onPress={() => togglePause.run()}
-        />
+        <PauseButton />
       </Columns>
       {isConfirming && isMainSet && (
         <SkipMainSetDialog

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { DistanceStat, StepsStat } from '@/components/active-walk/live-stats';
 import { Stat } from '@/components/ui/stat';
-import { DistanceStat, StepsStat } from '@/components/walk/sections/live-figures';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useWalkRecorder } from '@/hooks/use-walk-recorder';
 

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { Dialog } from '@/components/ui/dialog';
 import type { PlanDay } from '@/domain/plans/plan';
+import { describeMainSetSkip } from '@/domain/sessions/ending-text';
 import { getSecondsUntilDone } from '@/domain/sessions/outcome';
 import type { Timeline } from '@/domain/sessions/timeline';
 import { useWalkRecorder } from '@/hooks/use-walk-recorder';
 
-import { describeMainSetSkip } from '../ending-messages';
 import { useFinishSession } from '../use-finish-session';
 
 interface SkipMainSetDialogProps {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { useLocationActions } from '@/components/active-walk/use-location-actions';
 import { HEALTH_STORE_NAME } from '@/components/profile/health-store-name';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
-import { useLocationActions } from '@/components/walk/use-location-actions';
 import type { PermissionState } from '@/domain/profile';
 import { usePermission } from '@/hooks/use-permission';
 import { useWalkRecorder } from '@/hooks/use-walk-recorder';

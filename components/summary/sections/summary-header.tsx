@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { TabHeader } from '@/components/ui/tab-header';
-import { WALK_LABELS } from '@/components/walk/walk-labels';
-import { useFormatStart } from '@/components/walks/use-format-start';
+import { WALK_LABELS } from '@/components/ui/walk-labels';
+import { useFormatStart } from '@/components/walk-history/use-format-start';
 import type { WalkSummary } from '@/lib/walk-history/load-walk-summary';
 
 interface SummaryHeaderProps {

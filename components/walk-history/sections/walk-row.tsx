@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/card';
 import { Figure } from '@/components/ui/figure';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { WALK_LABELS } from '@/components/walk/walk-labels';
+import { WALK_LABELS } from '@/components/ui/walk-labels';
 import { getAveragePace } from '@/domain/walk-history/walk-figures';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { HistoryWalk } from '@/lib/database/repositories/walk-history';

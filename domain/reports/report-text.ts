@@ -1,15 +1,15 @@
-import type { IconName } from '@/components/ui/icon';
-import { calculateWeightChangeKg } from '@/domain/body/weight-ranges';
-import type { Formatter } from '@/domain/format/formatter';
-import { containsDate, type PeriodKind } from '@/domain/reports/periods';
-import type { Report, SummedReport, WeightReport } from '@/domain/reports/report';
-import { calculatePreviousAverage, summarizeDays } from '@/domain/reports/summary';
-import { summarizeWeights } from '@/domain/reports/weight-summary';
-import { toDisplayValue } from '@/domain/units/conversions';
-import { roundToDigits } from '@/domain/units/rounding';
+import { calculateWeightChangeKg } from '../body/weight-ranges';
+import type { Formatter } from '../format/formatter';
+import { toDisplayValue } from '../units/conversions';
+import { roundToDigits } from '../units/rounding';
+import { WAKING_HOUR_COUNT } from './goal-progress';
+import { containsDate, type PeriodKind } from './periods';
+import type { Report, SummedReport, WeightReport } from './report';
+import { calculatePreviousAverage, listCountedDays, summarizeDays } from './summary';
+import { summarizeWeights } from './weight-summary';
 
 export interface ComparisonText {
-  icon: IconName;
+  direction: 'up' | 'down' | 'equal' | 'unknown';
   title: string;
   detail: string;
 }
@@ -35,6 +35,17 @@ export function formatPeriodTitle({ period, today }: Report, formatter: Formatte
   }
 }
 
+/** Returns the legend of the chart's goal line, or null for a metric without a goal. */
+export function describeGoalLine(report: SummedReport, formatter: Formatter): string | null {
+  const countedDays = listCountedDays(report.days, report);
+  const goal = (countedDays.at(-1) ?? report.days.at(-1))?.goal;
+  if (!goal) return null;
+  const goalText = formatter.formatMetric(report.metric, goal);
+  if (report.period.kind === 'day') return `${goalText} over ${WAKING_HOUR_COUNT} hours`;
+  const isConstant = countedDays.every((day) => day.goal === goal);
+  return isConstant ? `${goalText} a day` : 'as it was on each day';
+}
+
 function getPreviousPeriodName({ period, today }: Report): string {
   return containsDate(period, today)
     ? UNFINISHED_PERIOD_NAMES[period.kind]
@@ -43,7 +54,7 @@ function getPreviousPeriodName({ period, today }: Report): string {
 
 function describeMissingComparison({ period }: Report): ComparisonText {
   return {
-    icon: 'hourglass-outline',
+    direction: 'unknown',
     title: 'Nothing to compare with',
     detail: `There’s no record from the same point in the ${period.kind} before.`,
   };
@@ -70,13 +81,13 @@ export function describeSummedComparison(
     (hasBaseline && roundToDigits(difference / previousAverage, 2) === 0);
   if (isEqual) {
     const detail = `It was ${formatter.formatMetric(metric, previousAverage)}${rateSuffix} then`;
-    return { icon: 'remove', title: `About the same as ${name}`, detail };
+    return { direction: 'equal', title: `About the same as ${name}`, detail };
   }
 
   const isHigher = summary.average > previousAverage;
   const word = isHigher ? 'more' : 'less';
   return {
-    icon: isHigher ? 'trending-up' : 'trending-down',
+    direction: isHigher ? 'up' : 'down',
     title: hasBaseline
       ? `${formatter.formatPercent(difference / previousAverage)} ${word} than ${name}`
       : `More than ${name}`,
@@ -109,10 +120,10 @@ export function describeWeightComparison(
     summary.averageKg,
     formatter.units,
   );
-  if (changeKg === 0) return { icon: 'remove', title: `The same as ${name}`, detail };
+  if (changeKg === 0) return { direction: 'equal', title: `The same as ${name}`, detail };
 
   const amount = formatter.formatMetric('weight', Math.abs(changeKg));
   return changeKg > 0
-    ? { icon: 'trending-up', title: `${amount} more than ${name}`, detail }
-    : { icon: 'trending-down', title: `${amount} less than ${name}`, detail };
+    ? { direction: 'up', title: `${amount} more than ${name}`, detail }
+    : { direction: 'down', title: `${amount} less than ${name}`, detail };
 }

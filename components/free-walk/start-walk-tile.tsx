@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { getActiveWalkRoute } from '@/components/active-walk/walk-routes';
 import { Tile } from '@/components/ui/tile';
+import { WALK_LABELS } from '@/components/ui/walk-labels';
 import { useWalkRecorder } from '@/hooks/use-walk-recorder';
-
-import { WALK_LABELS } from './walk-labels';
-import { getActiveWalkRoute } from './walk-routes';
 
 /** Opens the free walk screen, or the walk that is already active. */
 export function StartWalkTile(): ReactElement {

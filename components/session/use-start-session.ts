@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
+import { getActiveWalkRoute } from '@/components/active-walk/walk-routes';
 import { useRuntime } from '@/contexts/runtime-context';
 import { useToast } from '@/contexts/toast-context';
-
-import { type Action, useAction } from './use-action';
+import { type Action, useAction } from '@/hooks/use-action';
 
 export const START_FAILURE_MESSAGE = "Couldn't start your session. Your phone may be out of space.";
 
@@ -21,7 +21,7 @@ export function useStartSession(): Action<string> {
       if (walk.planDayId !== planDayId) {
         showToast({ message: `Finish this ${walk.type} before you start a new session.` });
       }
-      router.navigate(walk.type === 'session' ? '/session' : '/walk');
+      router.navigate(getActiveWalkRoute(walk.type));
     } else if (locationAccess === 'unknown') {
       router.navigate({ pathname: '/session', params: { planDayId } });
     } else {

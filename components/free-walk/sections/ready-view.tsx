@@ -1,16 +1,16 @@
 import { type ReactElement, useState } from 'react';
 
+import { LocationPrompt, useLocationPrompt } from '@/components/active-walk/location-prompt';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { WALK_LABELS } from '@/components/ui/walk-labels';
 import { useRuntime } from '@/contexts/runtime-context';
 import type { FreeWalkType } from '@/domain/walks/walk-types';
 import { useAction } from '@/hooks/use-action';
 import { useWalkRecorder } from '@/hooks/use-walk-recorder';
 import type { MapInsets } from '@/lib/device/map/route-map-props';
 
-import { LocationPrompt, useLocationPrompt } from '../location-prompt';
-import { WALK_LABELS } from '../walk-labels';
 import { ActivityPicker } from './activity-picker';
 import { GpsMessage } from './gps-status';
 import { MapMessage } from './map-message';

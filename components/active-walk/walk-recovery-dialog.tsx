@@ -2,13 +2,13 @@ import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Dialog } from '@/components/ui/dialog';
+import { WALK_LABELS } from '@/components/ui/walk-labels';
 import { useRuntime } from '@/contexts/runtime-context';
 import { useAction } from '@/hooks/use-action';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useWalkRecorder } from '@/hooks/use-walk-recorder';
 
 import { useWalkEnding } from './use-walk-ending';
-import { WALK_LABELS } from './walk-labels';
 import { getActiveWalkRoute, getCelebrationRoute } from './walk-routes';
 
 /** Offers a walk that a killed process left unfinished: first its unrecorded steps, then its end. */

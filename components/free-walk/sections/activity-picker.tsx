@@ -5,9 +5,8 @@ import { Card } from '@/components/ui/card';
 import { Columns } from '@/components/ui/columns';
 import { IconBadge } from '@/components/ui/icon-badge';
 import { Text } from '@/components/ui/text';
+import { WALK_LABELS } from '@/components/ui/walk-labels';
 import { FREE_WALK_TYPES, type FreeWalkType } from '@/domain/walks/walk-types';
-
-import { WALK_LABELS } from '../walk-labels';
 
 interface ActivityPickerProps {
   value: FreeWalkType;

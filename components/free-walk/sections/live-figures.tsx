@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { DistanceStat, StepsStat } from '@/components/active-walk/live-stats';
 import { Stat, StatRow } from '@/components/ui/stat';
 import { Text } from '@/components/ui/text';
-import { useProfile } from '@/contexts/profile-context';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useWalkRecorder } from '@/hooks/use-walk-recorder';
 
@@ -36,19 +36,6 @@ function Timer({ isPaused }: { isPaused: boolean }): ReactElement {
       </Text>
     </View>
   );
-}
-
-export function DistanceStat(): ReactElement {
-  const distanceM = useWalkRecorder(({ walk }) => Math.round(walk?.distanceM ?? 0));
-  const parts = useFormatter().formatMetricParts('distance', distanceM);
-  return <Stat label="Distance" {...parts} isTabular />;
-}
-
-export function StepsStat(): ReactElement {
-  const { formatNumber } = useFormatter();
-  const steps = useWalkRecorder(({ walk }) => walk?.steps ?? 0);
-  const isUnknown = useProfile().motionPermission !== 'granted' && steps === 0;
-  return <Stat label="Steps" value={isUnknown ? '–' : formatNumber(steps)} isTabular />;
 }
 
 function PaceStat(): ReactElement {

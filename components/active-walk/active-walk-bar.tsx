@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { WALK_LABELS } from '@/components/ui/walk-labels';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useWalkRecorder } from '@/hooks/use-walk-recorder';
 
-import { WALK_LABELS } from './walk-labels';
 import { getActiveWalkRoute } from './walk-routes';
 
 /** Shows a minimized walk above the tabs, and returns to it. */

@@ -8,7 +8,7 @@ import { useWalkRecorder } from '@/hooks/use-walk-recorder';
 
 import { getCelebrationRoute } from './walk-routes';
 
-interface WalkScreenState {
+interface ActiveWalkScreenState {
   /** The type of the active walk, or null without one. */
   type: WalkType | null;
   /** True from the end of the walk until the screen has closed. */
@@ -16,7 +16,7 @@ interface WalkScreenState {
 }
 
 /** Follows the recorder: a finished walk leads to its summary, and a discarded one back. */
-export function useWalkScreen(): WalkScreenState {
+export function useActiveWalkScreen(): ActiveWalkScreenState {
   const { walkRecorder } = useRuntime();
   const type = useWalkRecorder(({ walk }) => walk?.type ?? null);
   const [hasShownWalk, setHasShownWalk] = useState(false);

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import type { GpsExplanation } from '@/components/active-walk/use-gps-explanation';
 import { Button } from '@/components/ui/button';
 import { IconBadge } from '@/components/ui/icon-badge';
 import { Text } from '@/components/ui/text';
 import type { MapInsets } from '@/lib/device/map/route-map-props';
 import { SPACING } from '@/lib/theme';
-
-import type { GpsExplanation } from '../use-gps-explanation';
 
 const MIN_WINDOW_HEIGHT_FOR_ICON = 660;
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { GPS_MESSAGES } from '@/components/active-walk/gps-messages';
+import { useGpsExplanation } from '@/components/active-walk/use-gps-explanation';
 import { Chip } from '@/components/ui/chip';
 import { Notice } from '@/components/ui/notice';
 import type { MapInsets } from '@/lib/device/map/route-map-props';
 import type { GpsStatus } from '@/lib/walks/recorder-state';
 
-import { GPS_MESSAGES } from '../gps-messages';
-import { useGpsExplanation } from '../use-gps-explanation';
 import { MapMessage } from './map-message';
 
 export function GpsChip({ status }: { status: GpsStatus }): ReactElement {

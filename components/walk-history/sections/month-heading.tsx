@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
-import { toDateKey } from '@/domain/date-keys';
 import { computeSum } from '@/domain/arrays';
+import { toDateKey } from '@/domain/date-keys';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { WalkMonth } from '@/lib/database/repositories/walk-history';
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { EFFORT_LABELS } from '@/components/session/effort-labels';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
@@ -9,8 +10,6 @@ import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useFormatter } from '@/hooks/use-formatter';
 import { walks } from '@/lib/database/schema/walks';
 import { readSegmentResults, type SegmentResult } from '@/lib/sessions/read-segment-results';
-
-import { EFFORT_LABELS } from './effort-labels';
 
 /** Lists each segment of a finished session as completed or skipped. Null for a free walk. */
 export function SegmentResultsCard({ walkId }: { walkId: string }): ReactElement | null {

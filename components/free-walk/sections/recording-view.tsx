@@ -1,16 +1,17 @@
 import { type ReactElement, useState } from 'react';
 
+import { PauseButton } from '@/components/active-walk/pause-button';
 import { RouteView } from '@/components/route/route-view';
 import { Button } from '@/components/ui/button';
 import { Columns } from '@/components/ui/columns';
 import { IconButton } from '@/components/ui/icon-button';
+import { WALK_LABELS } from '@/components/ui/walk-labels';
 import { useRuntime } from '@/contexts/runtime-context';
 import type { WalkType } from '@/domain/walks/walk-types';
 import { useAction } from '@/hooks/use-action';
 import { useWalkRecorder } from '@/hooks/use-walk-recorder';
 import type { MapInsets } from '@/lib/device/map/route-map-props';
 
-import { WALK_LABELS } from '../walk-labels';
 import { FinishDialog } from './finish-dialog';
 import { GpsChip, GpsMessage, GpsNotice } from './gps-status';
 import { LiveFigures } from './live-figures';
@@ -23,19 +24,15 @@ interface RecordingViewProps {
 }
 
 export function RecordingView({ type, onMinimize }: RecordingViewProps): ReactElement {
-  const { walkRecorder, services } = useRuntime();
+  const { walkRecorder } = useRuntime();
   const isPaused = useWalkRecorder(({ walk }) => walk?.status === 'paused');
   const gpsStatus = useWalkRecorder(({ walk }) => walk?.gpsStatus ?? 'off');
   const hasRoute = useWalkRecorder(({ walk }) => (walk?.route.length ?? 0) > 0);
   const [isConfirming, setIsConfirming] = useState(false);
-  // The controls change before the save ends, so a press during it must not be ignored.
+  // The toggle changes before the save ends, so a press during it must not be ignored.
   const setMapOn = useAction((isOn: boolean) => walkRecorder.setMapOn(isOn), {
     allowsConcurrentCalls: true,
   });
-  const setPaused = useAction(
-    (shouldPause: boolean) => (shouldPause ? walkRecorder.pauseWalk() : walkRecorder.resumeWalk()),
-    { allowsConcurrentCalls: true, onSuccess: () => services.haptics.play('impact') },
-  );
   const { name, noun } = WALK_LABELS[type];
   const isMapOn = gpsStatus !== 'off';
   const isRouteVisible = isMapOn && hasRoute;
@@ -70,11 +67,7 @@ export function RecordingView({ type, onMinimize }: RecordingViewProps): ReactEl
               variant="secondary"
               onPress={() => setIsConfirming(true)}
             />
-            <Button
-              label={isPaused ? 'Resume' : 'Pause'}
-              icon={isPaused ? 'play' : 'pause'}
-              onPress={() => setPaused.run(!isPaused)}
-            />
+            <PauseButton />
           </Columns>
         }
       >

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { useWalkEnding } from '@/components/active-walk/use-walk-ending';
 import { Dialog } from '@/components/ui/dialog';
-
-import { useWalkEnding } from '../use-walk-ending';
 
 interface FinishDialogProps {
   isOpen: boolean;

@@ -3,7 +3,7 @@ import {
   getYearlySavingPercent,
   type Product,
   type ProductId,
-} from '@/domain/purchases/products';
+} from './products';
 
 export type OfferId = ProductId | 'video';
 

@@ -1,5 +1,5 @@
-import type { Formatter } from '@/domain/format/formatter';
-import type { PlanDay } from '@/domain/plans/plan';
+import type { Formatter } from '../format/formatter';
+import type { PlanDay } from '../plans/plan';
 
 /** Says whether the day counts if the session ends now. See `getSecondsUntilDone`. */
 export function describeEnding(

@@ -9,7 +9,7 @@ import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
 import { TabHeader } from '@/components/ui/tab-header';
-import { WALK_LABELS } from '@/components/walk/walk-labels';
+import { WALK_LABELS } from '@/components/ui/walk-labels';
 import { WALK_TYPES, type WalkType } from '@/domain/walks/walk-types';
 
 import { HistoryList } from './sections/history-list';
@@ -29,7 +29,7 @@ const START_WALK = {
   onPress: () => router.push('/walk'),
 } as const;
 
-export function WalksScreen(): ReactElement {
+export function WalkHistoryScreen(): ReactElement {
   const [type, setType] = useState<WalkType | null>(null);
   const history = useWalkHistory(type);
   const hasNoWalks = type === null && history.data?.length === 0;
