@@ -106,3 +106,11 @@ test('a live event renders only the figures that it changes', async () => {
   const isRendered = listProps().map((props, index) => props !== previousProps[index]);
   expect(isRendered).toEqual([false, false, false, false, false, false, true]);
 });
+
+test('the components of Home share their Intl instances', async () => {
+  const numberFormatSpy = jest.spyOn(Intl, 'NumberFormat');
+  await renderWithSteps({ '2027-01-10T09:00': 4000 });
+  const instanceCount = numberFormatSpy.mock.calls.length;
+  numberFormatSpy.mockRestore();
+  expect(instanceCount).toBeLessThan(15);
+});
