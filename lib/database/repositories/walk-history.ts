@@ -64,13 +64,19 @@ export async function compareWithEarlierWalks(session: Session, walk: Walk): Pro
     gte(walks.distanceM, MIN_PACE_RECORD_DISTANCE_M),
     sql`${walks.durationSec} * ${walk.distanceM} <= ${walk.durationSec} * ${walks.distanceM}`,
   );
-  const hasMatch = async (condition?: SQL): Promise<boolean> =>
-    (await findLatestStartMs(session, and(isComparable, condition))) !== null;
+  const hasMatch = (condition?: SQL): Promise<boolean> =>
+    hasWalk(session, and(isComparable, condition));
   return {
     hasAny: await hasMatch(),
     hasEqualOrLonger: await hasMatch(gte(walks.distanceM, walk.distanceM)),
     hasEqualOrFaster: await hasMatch(isEqualOrFaster),
   };
+}
+
+/** An ORDER BY would make SQLite read table rows instead of the covering index on the type. */
+async function hasWalk(session: Session, filter: SQL | undefined): Promise<boolean> {
+  const matches = await session.select({ type: walks.type }).from(walks).where(filter).limit(1);
+  return matches.length > 0;
 }
 
 async function findLatestStartMs(

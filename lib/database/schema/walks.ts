@@ -40,7 +40,14 @@ export const walks = sqliteTable(
   },
   (table) => [
     index('walks_status_started').on(table.status, table.startedAtMs),
-    index('walks_status_type_started').on(table.status, table.type, table.startedAtMs),
+    // The totals let the search for a personal best skip the rows, which thumbnails make large.
+    index('walks_status_type_started').on(
+      table.status,
+      table.type,
+      table.startedAtMs,
+      table.distanceM,
+      table.durationSec,
+    ),
     index('walks_plan_day').on(table.planDayId),
     index('walks_pending_steps').on(table.hasPendingSteps),
   ],
