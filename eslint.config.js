@@ -28,7 +28,15 @@ function restrictImports(options) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(['server', 'build', 'android', 'ios', '**/.expo', 'lib/api/schema.ts']),
+  globalIgnores([
+    'server',
+    'build',
+    'android',
+    'ios',
+    '**/.expo',
+    'lib/api/schema.ts',
+    'lib/database/migrations',
+  ]),
   expoConfig,
   {
     plugins: { 'simple-import-sort': simpleImportSort },
@@ -78,7 +86,10 @@ module.exports = defineConfig([
       patterns: [NATIVE_ONLY_MODULES, BARREL_MODULES],
     }),
   },
-  { files: ['domain/**'], rules: restrictImports({ patterns: [FRAMEWORK_MODULES, BARREL_MODULES] }) },
+  {
+    files: ['domain/**'],
+    rules: restrictImports({ patterns: [FRAMEWORK_MODULES, BARREL_MODULES] }),
+  },
   {
     files: TEST_FILES,
     rules: { 'import/no-restricted-paths': 'off', 'no-restricted-imports': 'off' },
