@@ -1,6 +1,6 @@
 import { insertFinishedWalk } from '@/dev/sample-data/finished-walk';
+import { moveCoordinate, START_COORDINATE } from '@/dev/simulated/move-coordinate';
 
-const METRES_PER_DEGREE = 111_194.93;
 const FIX_INTERVAL_SEC = 10;
 
 /** Stores a finished walk due north at a constant speed. `start` is a local time. */
@@ -11,8 +11,7 @@ export function insertStraightWalk(session, walk) {
   const fixCount = walk.hasRoute === false ? 0 : durationSec / FIX_INTERVAL_SEC + 1;
   const fixes = Array.from({ length: fixCount }, (_, index) => ({
     timestampMs: startMs + index * FIX_INTERVAL_SEC * 1000,
-    latitude: 51 + (index / (fixCount - 1)) * (distanceM / METRES_PER_DEGREE),
-    longitude: 0,
+    ...moveCoordinate(START_COORDINATE, (distanceM * index) / (fixCount - 1), 0),
     accuracyM: 5,
     sectionIndex: 0,
   }));

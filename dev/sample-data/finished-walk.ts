@@ -1,4 +1,5 @@
 import type { WalkRecord } from '@/domain/distance/types';
+import type { TimeRange } from '@/domain/time';
 import type { WalkLog } from '@/domain/walks/walk-log';
 import type { WalkType } from '@/domain/walks/walk-types';
 import type { Session } from '@/lib/database/database';
@@ -6,7 +7,7 @@ import { upsertWalkLog } from '@/lib/database/repositories/walk-logs';
 import { insertWalk } from '@/lib/database/repositories/walks';
 import { saveWalkTotals } from '@/lib/walks/save-walk-totals';
 
-interface FinishedWalk {
+export interface FinishedWalk {
   id: string;
   type: WalkType;
   planDayId?: string | null;
@@ -14,11 +15,11 @@ interface FinishedWalk {
   record: WalkRecord;
 }
 
-/** Stores a walk as the recorder does. The caller settles its session and recalculates its days. */
+/** Stores a walk and returns its time range. The caller settles its session and its days. */
 export async function insertFinishedWalk(
   session: Session,
   { id, type, planDayId = null, record }: FinishedWalk,
-): Promise<void> {
+): Promise<TimeRange> {
   const [firstInterval] = record.activeIntervals;
   if (!firstInterval) throw new Error('record.activeIntervals is empty');
   const log: WalkLog = {
@@ -29,5 +30,5 @@ export async function insertFinishedWalk(
   const { startMs: startedAtMs, isMapOn } = firstInterval;
   const walk = await insertWalk(session, { id, type, planDayId, startedAtMs, isMapOn });
   await upsertWalkLog(session, id, log);
-  await saveWalkTotals(session, walk, log);
+  return saveWalkTotals(session, walk, log);
 }

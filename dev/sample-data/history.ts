@@ -1,17 +1,18 @@
 import { between } from 'drizzle-orm';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { createEmptyDay, type Day, type DayRange } from '@/domain/activity/day';
 import { computeDayTotals } from '@/domain/activity/day-totals';
+import { groupStepsByHour, type StepSample } from '@/domain/activity/step-samples';
+import { computeSum } from '@/domain/arrays';
 import { calculateBmi } from '@/domain/body/bmi';
 import type { WeightEntry } from '@/domain/body/weight-entry';
 import { addDaysToKey, getLocalDayRange, listDateKeys, toDateKey } from '@/domain/date-keys';
-import { computeSum } from '@/domain/arrays';
 import { clampToLimits, INPUT_LIMITS } from '@/domain/input/limits';
 import type { Profile } from '@/domain/profile';
 import { HOUR_MS } from '@/domain/time';
 import { roundToDigits } from '@/domain/units/rounding';
 import type { WaterEntry } from '@/domain/water/water-entry';
+import { insertInBatches } from '@/lib/database/batches';
 import type { Session } from '@/lib/database/database';
 import type { HourRow } from '@/lib/database/repositories/hourly-steps';
 import { dailyActivity, hourlySteps } from '@/lib/database/schema/activity';
@@ -21,7 +22,6 @@ import { weightEntries } from '@/lib/database/schema/weight';
 import type { SampleOptions } from './sample-options';
 import { createSeededRandom } from './seeded-random';
 
-const BATCH_ROW_COUNT = 500;
 const REFERENCE_STEP_GOAL = 8000;
 /** Today first: an unfinished day, a five-day streak and a missed goal. */
 const RECENT_STEPS = [6240, 8730, 11_020, 8190, 9260, 8410, 5120];
@@ -29,7 +29,9 @@ const RECENT_STEPS = [6240, 8730, 11_020, 8190, 9260, 8410, 5120];
 const RECENT_WEIGHT_OFFSETS_KG = [0, 0.6, 0.4, 0.9, 1.5, 1.3, 2, 1.9, 2.6, 2.4];
 /** The relative activity of each hour from midnight, apart from the day's main walk. */
 const HOUR_FACTORS = [0, 0, 0, 0, 0, 0, 1, 4, 8, 4, 3, 4, 7, 6, 3, 4, 5, 8, 6, 4, 3, 2, 1, 0];
+/** A day without a recorded walk has an unrecorded one, in one of these hours. */
 const MAIN_WALK = { hours: [7, 12, 18], factor: 50 };
+const MIN_PASSIVE_STEPS = 1500;
 const TODAY_DRINKS = [
   { hour: 7.25, ml: 500 },
   { hour: 10.5, ml: 250 },
@@ -44,8 +46,12 @@ interface SampleDay extends DayRange {
   random: () => number;
 }
 
-/** Replaces the steps, water and weights of the last `dayCount` days. */
-export async function insertSampleHistory(session: Session, options: SampleOptions): Promise<void> {
+/** Replaces the steps, water and weights of the last `dayCount` days, which include `walkSteps`. */
+export async function insertSampleHistory(
+  session: Session,
+  options: SampleOptions,
+  walkSteps: readonly StepSample[] = [],
+): Promise<void> {
   const { nowMs, dayCount, profile } = options;
   const today = toDateKey(nowMs);
   const firstDate = addDaysToKey(today, 1 - dayCount);
@@ -54,7 +60,7 @@ export async function insertSampleHistory(session: Session, options: SampleOptio
     const daysAgo = dayCount - 1 - index;
     const elapsedMs = Math.min(nowMs, range.endMs) - range.startMs;
     const sample = { date, ...range, daysAgo, elapsedMs, random: createSeededRandom(daysAgo) };
-    const hours = buildHours(sample, profile);
+    const hours = buildHours(sample, profile, groupStepsByHour(walkSteps, range));
     return {
       hours,
       day: buildDay(sample, hours, profile),
@@ -88,16 +94,6 @@ export async function insertSampleHistory(session: Session, options: SampleOptio
   );
 }
 
-export async function insertInBatches<Table extends SQLiteTable>(
-  session: Session,
-  table: Table,
-  rows: Table['$inferInsert'][],
-): Promise<void> {
-  for (let offset = 0; offset < rows.length; offset += BATCH_ROW_COUNT) {
-    await session.insert(table).values(rows.slice(offset, offset + BATCH_ROW_COUNT));
-  }
-}
-
 function pickItem(items: number[], random: () => number): number {
   return items[Math.floor(random() * items.length)] ?? 0;
 }
@@ -110,24 +106,30 @@ function getStepCount({ daysAgo, random }: SampleDay, { stepGoal }: Profile): nu
 }
 
 /** Only hours that have ended get steps, so that simulated steps add to today's total. */
-function buildHours(sample: SampleDay, profile: Profile): HourRow[] {
+function buildHours(
+  sample: SampleDay,
+  profile: Profile,
+  walkStepsByHour: Map<number, number>,
+): HourRow[] {
   const { date, startMs, elapsedMs, daysAgo, random } = sample;
-  const stepCount = getStepCount(sample, profile);
+  const walkStepCount = computeSum([...walkStepsByHour.values()]);
+  const minStepCount = walkStepCount > 0 ? MIN_PASSIVE_STEPS : 0;
+  const stepCount = Math.max(minStepCount, getStepCount(sample, profile) - walkStepCount);
   const walkHour = daysAgo === 0 ? MAIN_WALK.hours[0] : pickItem(MAIN_WALK.hours, random);
   const factors = HOUR_FACTORS.slice(0, Math.floor(elapsedMs / HOUR_MS)).map((factor, hour) =>
-    hour === walkHour ? MAIN_WALK.factor : factor * (0.3 + 1.4 * random()),
+    hour === walkHour && walkStepCount === 0 ? MAIN_WALK.factor : factor * (0.3 + 1.4 * random()),
   );
   const stepsPerFactor = stepCount / (computeSum(factors) || 1);
   const countStepsBefore = (hour: number): number =>
     Math.round(computeSum(factors.slice(0, hour)) * stepsPerFactor);
 
   return factors
-    .map((_, hour) => ({
-      date,
-      startMs: startMs + hour * HOUR_MS,
-      sensorSteps: countStepsBefore(hour + 1) - countStepsBefore(hour),
-      healthSteps: 0,
-    }))
+    .map((_, hour) => {
+      const hourStartMs = startMs + hour * HOUR_MS;
+      const passiveSteps = countStepsBefore(hour + 1) - countStepsBefore(hour);
+      const sensorSteps = passiveSteps + (walkStepsByHour.get(hourStartMs) ?? 0);
+      return { date, startMs: hourStartMs, sensorSteps, healthSteps: 0 };
+    })
     .filter((row) => row.sensorSteps > 0);
 }
 

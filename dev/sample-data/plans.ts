@@ -4,7 +4,7 @@ import type { Plan, PlanDayStatus } from '@/domain/plans/plan';
 import { derivePlanStatus } from '@/domain/plans/progress';
 import { HOUR_MS } from '@/domain/time';
 import type { Session } from '@/lib/database/database';
-import { findCurrentPlanId, insertPlan } from '@/lib/database/repositories/plans';
+import { insertPlan } from '@/lib/database/repositories/plans';
 
 import type { SampleOptions } from './sample-options';
 
@@ -85,23 +85,26 @@ export function buildSamplePlan({
   return { ...plan, weekIndex, days, status: derivePlanStatus(days, true), ...overrides };
 }
 
-/** Adds a plan that is part-way through, and a completed plan for each earlier week. */
+/** Returns a plan that is part-way through, after a completed plan for each earlier week. */
+export function buildSamplePlans(nowMs: number, weekCount: number): Plan[] {
+  return Array.from({ length: weekCount }, (_, index) => {
+    const weeksAgo = weekCount - 1 - index;
+    return buildSamplePlan({
+      weekIndex: index + 1,
+      dayStatuses: weeksAgo === 0 ? CURRENT_WEEK_STATUSES : PAST_WEEK_STATUSES,
+      createdAtMs: nowMs - (CURRENT_PLAN_AGE_DAYS + 7 * weeksAgo) * DAY_MS,
+      previousDoneDayCount: index === 0 ? null : 6,
+      completionCelebrated: weeksAgo > 0,
+    });
+  });
+}
+
+/** Adds a plan for each week of `dayCount`, without session walks. */
 export async function insertSamplePlans(
   session: Session,
   { nowMs, dayCount }: SampleOptions,
 ): Promise<void> {
-  if (await findCurrentPlanId(session)) return;
-  // Less than a year of history always has the same two plans.
-  const weekCount = dayCount < 365 ? 2 : Math.floor(dayCount / 7);
-  for (let weekIndex = 1; weekIndex <= weekCount; weekIndex += 1) {
-    const isCurrent = weekIndex === weekCount;
-    const plan = buildSamplePlan({
-      weekIndex,
-      dayStatuses: isCurrent ? CURRENT_WEEK_STATUSES : PAST_WEEK_STATUSES,
-      createdAtMs: nowMs - (CURRENT_PLAN_AGE_DAYS + 7 * (weekCount - weekIndex)) * DAY_MS,
-      previousDoneDayCount: weekIndex === 1 ? null : 6,
-      completionCelebrated: !isCurrent,
-    });
+  for (const plan of buildSamplePlans(nowMs, Math.floor(dayCount / 7))) {
     await insertPlan(session, plan);
   }
 }

@@ -1,57 +1,71 @@
 import { computeSum } from '@/domain/arrays';
-import type { Coordinate, WalkRecord } from '@/domain/distance/types';
-import { MINUTE_MS, SECOND_MS } from '@/domain/time';
+import type { RouteFix, StepInterval, WalkRecord } from '@/domain/distance/types';
+import { SECOND_MS } from '@/domain/time';
 
-const CENTRE = { latitude: 51.5313, longitude: -0.157 };
-const METRES_PER_DEGREE = 111_195;
-const HARMONICS = [2, 3, 5, 8];
+import { moveCoordinate, START_COORDINATE } from '../simulated/move-coordinate';
+
+/** Bends that repeat this many times in a lap cancel out, so that the route ends near its start. */
+const BEND_COUNTS = [2, 4, 7, 13];
+const BEND_DEGREES = 28;
+
+export interface SampleLeg {
+  durationSec: number;
+  speedMps: number;
+  stepsPerMinute: number;
+}
 
 interface SampleWalk {
   startMs: number;
-  minuteCount: number;
-  speedMps: number;
-  stepsPerMinute: number;
+  legs: readonly SampleLeg[];
   fixIntervalSec: number;
   random(): number;
 }
 
-/** Returns an uninterrupted walk around an irregular loop of about the requested speed. */
+/** Returns an uninterrupted walk of `legs` around an irregular loop. */
 export function buildSampleWalkRecord(walk: SampleWalk): WalkRecord {
-  const { startMs, minuteCount, stepsPerMinute, fixIntervalSec } = walk;
-  const durationSec = minuteCount * 60;
-  const getPosition = createLoop(durationSec * walk.speedMps, walk.random);
-  return {
-    activeIntervals: [{ startMs, endMs: startMs + minuteCount * MINUTE_MS, isMapOn: true }],
-    fixes: Array.from({ length: durationSec / fixIntervalSec + 1 }, (_, index) => ({
-      ...getPosition((index * fixIntervalSec) / durationSec),
-      timestampMs: startMs + index * fixIntervalSec * SECOND_MS,
-      accuracyM: 5,
-      sectionIndex: 0,
-    })),
-    stepIntervals: Array.from({ length: minuteCount }, (_, minute) => ({
-      startMs: startMs + minute * MINUTE_MS,
-      endMs: startMs + (minute + 1) * MINUTE_MS,
-      steps: stepsPerMinute,
-    })),
-  };
+  const { startMs, legs, fixIntervalSec } = walk;
+  const getHeading = createLoop(walk.random);
+  const lengthM = computeSum(legs.map((leg) => leg.durationSec * leg.speedMps));
+  let fix: RouteFix = { ...START_COORDINATE, timestampMs: startMs, accuracyM: 5, sectionIndex: 0 };
+  let distanceM = 0;
+  const fixes = [fix];
+  const stepIntervals: StepInterval[] = [];
+  for (const { durationSec, speedMps, stepsPerMinute } of legs) {
+    for (const minuteSec of splitDuration(durationSec, 60)) {
+      const endMs = fix.timestampMs + minuteSec * SECOND_MS;
+      const steps = Math.round((stepsPerMinute * minuteSec) / 60);
+      stepIntervals.push({ startMs: fix.timestampMs, endMs, steps });
+      for (const intervalSec of splitDuration(minuteSec, fixIntervalSec)) {
+        distanceM += intervalSec * speedMps;
+        const position = moveCoordinate(
+          fix,
+          intervalSec * speedMps,
+          getHeading(distanceM / lengthM),
+        );
+        fix = { ...fix, ...position, timestampMs: fix.timestampMs + intervalSec * SECOND_MS };
+        fixes.push(fix);
+      }
+    }
+  }
+  const activeIntervals = [{ startMs, endMs: fix.timestampMs, isMapOn: true }];
+  return { activeIntervals, fixes, stepIntervals };
 }
 
-/** Returns a function from progress, 0 to 1, to a point of a loop about `lengthM` long. */
-function createLoop(lengthM: number, random: () => number): (progress: number) => Coordinate {
-  const waves = HARMONICS.map((order) => ({ order, phase: 2 * Math.PI * random() }));
-  const startAngle = 2 * Math.PI * random();
-  // The waves make the loop about 15% longer than its base circle.
-  const baseRadiusDegrees = lengthM / (2 * Math.PI * 1.15) / METRES_PER_DEGREE;
+/** Splits `durationSec` into parts of `partSec`. The last one can be shorter. */
+function splitDuration(durationSec: number, partSec: number): number[] {
+  return Array.from({ length: Math.ceil(durationSec / partSec) }, (_, index) =>
+    Math.min(partSec, durationSec - index * partSec),
+  );
+}
+
+/** Returns a function from the progress of a lap, 0 to 1, to the heading in degrees. */
+function createLoop(random: () => number): (progress: number) => number {
+  const bends = BEND_COUNTS.map((count) => ({ count, phase: random() }));
+  const startDegrees = 360 * random();
   return (progress) => {
-    const angle = startAngle + 2 * Math.PI * 0.98 * progress;
-    const offsets = waves.map(
-      ({ order, phase }) => (0.42 / order) * Math.sin(order * angle + phase),
+    const offsets = bends.map(({ count, phase }) =>
+      Math.sin(2 * Math.PI * (count * progress + phase)),
     );
-    const radius = baseRadiusDegrees * (1 + computeSum(offsets));
-    const longitudeScale = Math.cos((CENTRE.latitude * Math.PI) / 180);
-    return {
-      latitude: CENTRE.latitude + radius * Math.cos(angle),
-      longitude: CENTRE.longitude + (radius * Math.sin(angle)) / longitudeScale,
-    };
+    return startDegrees + 360 * progress + BEND_DEGREES * computeSum(offsets);
   };
 }

@@ -1,9 +1,7 @@
 import { SECOND_MS } from '@/domain/time';
 
+import { moveCoordinate, START_COORDINATE } from './move-coordinate';
 import type { SimulatedPhone } from './simulated-phone';
-
-const METRES_PER_DEGREE = 111_195;
-const ORIGIN = { latitude: 51.5313, longitude: -0.157 };
 
 export interface WalkLeg {
   durationSec: number;
@@ -16,7 +14,7 @@ export interface WalkLeg {
 
 /** Moves the simulated phone, producing one fix and one step event a second. */
 export class SimulatedWalker {
-  private position = ORIGIN;
+  private position = START_COORDINATE;
   private headingDegrees = 20;
   private elapsedSec = 0;
   private stepFraction = 0;
@@ -43,13 +41,7 @@ export class SimulatedWalker {
   private move(distanceM: number, turnDegrees: number): void {
     this.elapsedSec += 1;
     this.headingDegrees += turnDegrees;
-    const heading = toRadians(this.headingDegrees);
-    const { latitude, longitude } = this.position;
-    const distanceDegrees = distanceM / METRES_PER_DEGREE;
-    this.position = {
-      latitude: latitude + distanceDegrees * Math.cos(heading),
-      longitude: longitude + (distanceDegrees * Math.sin(heading)) / Math.cos(toRadians(latitude)),
-    };
+    this.position = moveCoordinate(this.position, distanceM, this.headingDegrees);
   }
 
   private takeSteps(fractionalStepCount: number): void {
@@ -58,8 +50,4 @@ export class SimulatedWalker {
     this.stepFraction -= stepCount;
     if (stepCount > 0) this.phone.stepSensor.addSteps(stepCount);
   }
-}
-
-function toRadians(degrees: number): number {
-  return (degrees * Math.PI) / 180;
 }

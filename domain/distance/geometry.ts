@@ -2,7 +2,9 @@ import { computeSum, pairConsecutive } from '../arrays';
 import type { Coordinate } from './types';
 
 const EARTH_RADIUS_M = 6_371_000;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+/** The length of a degree of latitude. */
+export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 /** Returns the great-circle distance between two coordinates. */
 export function measureHaversineM(from: Coordinate, to: Coordinate): number {
@@ -28,10 +30,9 @@ export function measureDisplacementM(points: readonly Coordinate[]): number {
 
 /** Projects `point` to metres east (`x`) and north (`y`) of `origin`, across the antimeridian too. */
 export function projectToMeters(point: Coordinate, origin: Coordinate): { x: number; y: number } {
-  const metersPerDegree = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
   const eastDegrees = ((point.longitude - origin.longitude + 540) % 360) - 180;
   return {
-    x: eastDegrees * metersPerDegree * Math.cos(origin.latitude * RADIANS_PER_DEGREE),
-    y: (point.latitude - origin.latitude) * metersPerDegree,
+    x: eastDegrees * METERS_PER_DEGREE * Math.cos(origin.latitude * RADIANS_PER_DEGREE),
+    y: (point.latitude - origin.latitude) * METERS_PER_DEGREE,
   };
 }

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { METERS_PER_DEGREE } from '../geometry';
 import { measureWalk } from '../measure-walk';
 import type { ActiveInterval, RouteFix, StepInterval, WalkerProfile } from '../types';
 import { type LiveReading, WalkMeter } from '../walk-meter';
@@ -7,7 +8,6 @@ import { type LiveReading, WalkMeter } from '../walk-meter';
 export const START_MS = Date.UTC(2027, 0, 10, 9);
 export const PROFILE: WalkerProfile = { heightCm: 170, isRun: false, previousStrideM: null };
 export const HEIGHT_STRIDE_M = 0.7055;
-const METERS_PER_DEGREE = (6_371_000 * Math.PI) / 180;
 
 /** Returns a fix `eastM` and `northM` from the origin, which is on the equator. */
 export function createFix(elapsedSec: number, eastM: number, northM = 0, accuracyM = 5) {

@@ -2,6 +2,7 @@ import { asc, eq } from 'drizzle-orm';
 
 import type { DateKey } from '@/domain/time';
 
+import { insertInBatches } from '../batches';
 import type { Session } from '../database';
 import { hourlySteps } from '../schema/activity';
 import { findDay } from './days';
@@ -22,7 +23,7 @@ export async function replaceHourRows(
   rows: HourRow[],
 ): Promise<void> {
   await session.delete(hourlySteps).where(eq(hourlySteps.date, date));
-  if (rows.length > 0) await session.insert(hourlySteps).values(rows);
+  await insertInBatches(session, hourlySteps, rows);
 }
 
 /** Lists the hours of the source with the higher count, so that they sum to the day's steps. */

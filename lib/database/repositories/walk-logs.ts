@@ -4,11 +4,9 @@ import type { ActiveInterval, RouteFix, StepInterval } from '@/domain/distance/t
 import { STEP_SOURCES, type StepLog } from '@/domain/walks/step-log';
 import type { WalkLog } from '@/domain/walks/walk-log';
 
+import { insertInBatches, splitIntoBatches } from '../batches';
 import type { Session } from '../database';
 import { routePoints, walkIntervals, walkSteps } from '../schema/walks';
-
-/** Keeps a statement below SQLite's limit on bound parameters. */
-const MAX_INSERT_ROW_COUNT = 500;
 
 export async function loadWalkLog(session: Session, walkId: string): Promise<WalkLog> {
   return {
@@ -72,10 +70,10 @@ export async function upsertWalkLog(
     log.steps[source].map((interval) => ({ walkId, source, ...interval })),
   );
   const endMs = sql`excluded.end_ms`;
-  for (const rows of splitIntoChunks(pointRows)) {
+  for (const rows of splitIntoBatches(pointRows)) {
     await session.insert(routePoints).values(rows).onConflictDoNothing();
   }
-  for (const rows of splitIntoChunks(intervalRows)) {
+  for (const rows of splitIntoBatches(intervalRows)) {
     await session
       .insert(walkIntervals)
       .values(rows)
@@ -84,7 +82,7 @@ export async function upsertWalkLog(
         set: { endMs, isMapOn: sql`excluded.is_map_on`, liveDistanceM },
       });
   }
-  for (const rows of splitIntoChunks(stepRows)) {
+  for (const rows of splitIntoBatches(stepRows)) {
     await session
       .insert(walkSteps)
       .values(rows)
@@ -104,11 +102,11 @@ export async function replaceStepHistory(
   await session
     .delete(walkSteps)
     .where(and(eq(walkSteps.walkId, walkId), eq(walkSteps.source, source)));
-  for (const buckets of splitIntoChunks(history)) {
-    await session
-      .insert(walkSteps)
-      .values(buckets.map((bucket) => ({ walkId, source, ...bucket })));
-  }
+  await insertInBatches(
+    session,
+    walkSteps,
+    history.map((bucket) => ({ walkId, source, ...bucket })),
+  );
 }
 
 /** Deletes what was recorded after `endMs`, and ends the interval that contains it there. */
@@ -130,10 +128,4 @@ export async function truncateWalkLog(
     .update(walkIntervals)
     .set({ endMs })
     .where(and(eq(walkIntervals.walkId, walkId), gt(walkIntervals.endMs, endMs)));
-}
-
-function splitIntoChunks<Row>(rows: readonly Row[]): Row[][] {
-  return Array.from({ length: Math.ceil(rows.length / MAX_INSERT_ROW_COUNT) }, (_, index) =>
-    rows.slice(index * MAX_INSERT_ROW_COUNT, (index + 1) * MAX_INSERT_ROW_COUNT),
-  );
 }

@@ -1,10 +1,11 @@
+import { moveCoordinate, START_COORDINATE } from '@/dev/simulated/move-coordinate';
+
 import { createHarness, expectWithin } from './recorder-harness';
 
-const DEGREES_PER_METER = 1 / 111_195;
 const STEADY_LEG = { speedMps: 1.25, stepsPerMinute: 105 };
 
 function deliverFix({ phone }, northM, accuracyM) {
-  const position = { latitude: 51.5313 + northM * DEGREES_PER_METER, longitude: -0.157 };
+  const position = moveCoordinate(START_COORDINATE, northM, 0);
   const timestampMs = phone.clock.now();
   return phone.locationTracker.deliverFixes([{ ...position, timestampMs, accuracyM }]);
 }
