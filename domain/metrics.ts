@@ -1,2 +1,9 @@
-export const METRICS = ['steps', 'distance', 'calories', 'water', 'weight', 'activeMinutes'] as const;
+export const METRICS = [
+  'steps',
+  'distance',
+  'calories',
+  'water',
+  'weight',
+  'activeMinutes',
+] as const;
 export type Metric = (typeof METRICS)[number];
