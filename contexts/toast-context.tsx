@@ -18,13 +18,14 @@ export interface Toast {
   message: string;
   /** A button such as "Undo" or "Try again". Pressing it also hides the toast. */
   action?: { label: string; onPress: () => void };
-  /** Disables the timeout and adds a dismiss button. */
+  /** Disables the timeout and adds a dismiss button. It returns after a later toast has gone. */
   isPersistent?: boolean;
 }
 
 interface ToastControls {
-  /** Shows and announces `toast`, replacing the current one. */
-  showToast: (toast: Toast) => void;
+  /** Shows and announces `toast`, and returns a function that removes it. */
+  showToast: (toast: Toast) => () => void;
+  /** Removes the visible toast. */
   hideToast: () => void;
 }
 
@@ -48,11 +49,20 @@ const ToastControlsContext = createContext<ToastControls | null>(null);
 const ToastStateContext = createContext<ToastState | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
-  const [toast, setToast] = useState<Toast | null>(null);
+  const [toasts, setToasts] = useState<Toast[]>([]);
+  const toast = toasts.at(-1) ?? null;
   const [hosts, setHosts] = useState<Host[]>([]);
 
   const controls = useMemo<ToastControls>(
-    () => ({ showToast: (next) => setToast({ ...next }), hideToast: () => setToast(null) }),
+    () => ({
+      showToast(options) {
+        // A new object restarts the timeout when the same options are shown again.
+        const added = { ...options };
+        setToasts((current) => [...current.filter((other) => other.isPersistent), added]);
+        return () => setToasts((current) => current.filter((other) => other !== added));
+      },
+      hideToast: () => setToasts((current) => current.slice(0, -1)),
+    }),
     [],
   );
 

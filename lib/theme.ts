@@ -54,8 +54,8 @@ export const PALETTES: Record<ColorScheme, ThemeColors> = {
   dark: DARK_COLORS,
 };
 
-/** Opacities of a metric colour: `tint` for tracks and badges, `soft` for a bar below its goal. */
-export const OPACITY = { tint: 0.14, soft: 0.38 };
+/** `faint` is for a notice, `tint` for tracks and badges, and `soft` for a bar below its goal. */
+export const OPACITY = { faint: 0.07, tint: 0.14, soft: 0.38 };
 
 /** One family for each weight, because a phone does not select a custom font by `fontWeight`. */
 export const FONT_FAMILIES = {

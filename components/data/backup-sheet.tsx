@@ -45,7 +45,7 @@ function BackupSteps({ onClose }: { onClose: () => void }): ReactElement {
       {task.error ? (
         <Notice
           tone="error"
-          title="Couldn't create the backup"
+          title="Couldn’t create the backup"
           message="Your phone may be out of space. Free some up and try again."
         />
       ) : (
@@ -65,7 +65,7 @@ function ShareStep({ backup, onClose }: { backup: Backup; onClose: () => void })
   const { showToast } = useToast();
   const [wasShared, setWasShared] = useState(false);
   const share = useAction(() => backup.file.share(), {
-    failureMessage: "Couldn't open the share sheet.",
+    failureMessage: 'Couldn’t open the share sheet.',
     onSuccess: () => setWasShared(true),
   });
   const confirm = useAction(
@@ -87,7 +87,7 @@ function ShareStep({ backup, onClose }: { backup: Backup; onClose: () => void })
           : 'Your backup is ready. Keep it somewhere other than this phone.'}
       </Text>
       {wasShared && (
-        <Button label="Yes, it's saved" icon="checkmark" onPress={() => confirm.run()} />
+        <Button label="Yes, it’s saved" icon="checkmark" onPress={() => confirm.run()} />
       )}
       <Button
         label={wasShared ? 'Save it again' : 'Save or send'}

@@ -28,7 +28,7 @@ export function DataSettingsSection(): ReactElement {
         footnote={
           isWalking
             ? 'Finish your walk to back up, restore or erase.'
-            : "Your data stays on this phone and isn't in its cloud backup, so back up now and then."
+            : 'Your data stays on this phone and isn’t in its cloud backup, so back up now and then.'
         }
       >
         <ListRow

@@ -19,7 +19,7 @@ export function EraseDialog({ isOpen, onClose }: EraseDialogProps): ReactElement
   const { showToast } = useToast();
   const clearInactiveQueries = useClearInactiveQueries();
   const erase = useAction(() => eraseAllData(runtime).finally(clearInactiveQueries), {
-    failureMessage: "Couldn't erase everything.",
+    failureMessage: 'Couldn’t erase everything.',
     onSuccess: () => showToast({ message: 'All data erased' }),
   });
 

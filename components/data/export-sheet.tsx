@@ -30,7 +30,7 @@ export function ExportSheet({ isOpen, onClose }: ExportSheetProps): ReactElement
   return (
     <Sheet isOpen={isOpen} title="Export" onClose={onClose}>
       <Text color="muted">CSV files for any spreadsheet app.</Text>
-      <ListGroup footnote="These files can't be restored. To move to a new phone, use Back up.">
+      <ListGroup footnote="These files can’t be restored. To move to a new phone, use Back up.">
         {EXPORT_KINDS.map((kind) => (
           <ExportRow key={kind} kind={kind} />
         ))}
@@ -44,7 +44,7 @@ function ExportRow({ kind }: { kind: ExportKind }): ReactElement {
   const { showToast } = useToast();
   const { title, subtitle, metric } = ROWS[kind];
   const share = useAction(() => shareCsv(runtime, kind), {
-    failureMessage: "Couldn't export. Your phone may be out of space.",
+    failureMessage: 'Couldn’t export. Your phone may be out of space.',
     onSuccess(hasRows) {
       if (!hasRows) showToast({ message: `No ${kind} to export yet` });
     },

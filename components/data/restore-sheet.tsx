@@ -55,7 +55,7 @@ function RestoreSteps({ onClose }: { onClose: () => void }): ReactElement {
         {hasData && (
           <Notice
             tone="warning"
-            message="This replaces everything in Paceful on this phone, and can't be undone. Your purchases stay."
+            message="This replaces everything in Paceful on this phone, and can’t be undone. Your purchases stay."
           />
         )}
         <Button

@@ -32,7 +32,7 @@ export function useRestore(onRestored: () => void): RestoreTasks {
     () => () =>
       void failures.attempt(
         () => files.deleteTemporaryFiles(),
-        "Couldn't remove a temporary file.",
+        'Couldn’t remove a temporary file.',
       ),
     [failures, files],
   );

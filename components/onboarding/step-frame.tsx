@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
+import { useIsLargeText } from '@/components/ui/font-scaling';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -13,7 +14,7 @@ interface StepFrameProps {
   step: OnboardingStep;
   title: string;
   message: string;
-  /** Shown above the title. */
+  /** Shown above the title, unless a large font scale needs the space. */
   illustration?: ReactNode;
   /** Also called for Android's back button. The first step has none. */
   onBack?(): void;
@@ -30,13 +31,14 @@ export function StepFrame({
   footer,
   children,
 }: StepFrameProps): ReactElement {
+  const isLargeText = useIsLargeText();
   useAndroidBack(onBack);
   // A step replaces the previous one within the same route, which screen readers do not announce.
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   return (
     <Screen header={<StepHeader step={step} onBack={onBack} />} footer={footer}>
-      {illustration}
+      {!isLargeText && illustration}
       <View className="gap-2 py-2">
         <Text variant="title" isHeader>
           {title}

@@ -4,6 +4,7 @@ import { type Control, type FieldPath, type FieldValues, useController } from 'r
 import { METRIC_STYLES } from '@/components/ui/metric-styles';
 import { StepperField } from '@/components/ui/stepper-field';
 import { useServices } from '@/contexts/runtime-context';
+import { describeGoal } from '@/domain/format/describe-goal';
 import { createFormatter } from '@/domain/format/formatter';
 import { getFieldUnit } from '@/domain/input/fields';
 import { getAdjacentGoal, GOAL_METRICS, type GoalField } from '@/domain/input/goal-fields';
@@ -11,8 +12,6 @@ import { INPUT_LIMITS } from '@/domain/input/limits';
 import type { UnitSystem } from '@/domain/locale';
 import type { BodyMeasurements } from '@/domain/profile';
 import { useInputRules } from '@/hooks/use-input-rules';
-
-import { describeGoal } from './describe-goal';
 
 interface GoalStepperProps<Text extends FieldValues, Output> {
   control: Control<Text, unknown, Output>;

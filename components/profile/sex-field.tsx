@@ -4,7 +4,7 @@ import { Keyboard, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { FieldError } from '@/components/ui/field-error';
-import { Text } from '@/components/ui/text';
+import { FieldLabel } from '@/components/ui/field-label';
 import type { BodyText, BodyValues } from '@/domain/input/body-form';
 import { SEXES } from '@/domain/profile';
 
@@ -21,9 +21,7 @@ export function SexField({ control }: SexFieldProps): ReactElement {
 
   return (
     <View className="gap-1.5">
-      <Text variant="small" weight="semibold">
-        Sex
-      </Text>
+      <FieldLabel label="Sex" />
       <View role="radiogroup" aria-label="Sex" className="flex-row flex-wrap gap-2">
         {SEXES.map((sex) => (
           <Chip
@@ -31,7 +29,7 @@ export function SexField({ control }: SexFieldProps): ReactElement {
             label={SEX_LABELS[sex]}
             isSelected={field.value === sex}
             onPress={() => field.onChange(sex)}
-            className="grow basis-20"
+            className="min-w-[30%] grow"
           />
         ))}
       </View>

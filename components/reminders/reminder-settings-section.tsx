@@ -18,7 +18,12 @@ export function ReminderSettingsSection(): ReactElement {
     <View className="gap-2.5">
       <SectionTitle title="Reminders" />
       <PermissionNotice />
-      <QueryState query={query} skeleton={skeleton} errorTitle="Couldn’t load your reminders">
+      <QueryState
+        query={query}
+        skeleton={skeleton}
+        isSection
+        errorTitle="Couldn’t load your reminders"
+      >
         {(settings) =>
           REMINDER_KINDS.map((kind) => (
             <ReminderCard key={kind} reminder={settings[kind]} variant="settings" />

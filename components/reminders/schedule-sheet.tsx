@@ -3,11 +3,11 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { Button } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/field-error';
+import { FieldLabel } from '@/components/ui/field-label';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
-import { Text } from '@/components/ui/text';
 import { useServices } from '@/contexts/runtime-context';
 import type { Formatter } from '@/domain/format/formatter';
 import {
@@ -61,7 +61,7 @@ export function ScheduleSheet({
     >
       {intervalMin !== null && (
         <>
-          <FieldLabel text="Remind me every" />
+          <FieldLabel label="Remind me every" />
           <SegmentedControl
             label="Interval"
             options={REMINDER_INTERVALS_MIN.map((value) => ({
@@ -71,7 +71,7 @@ export function ScheduleSheet({
             value={intervalMin}
             onChange={(value) => changeSchedule({ intervalMin: value })}
           />
-          <FieldLabel text="Waking hours" />
+          <FieldLabel label="Waking hours" />
         </>
       )}
       {weekday !== null && (
@@ -103,14 +103,6 @@ function summarizeTimes(schedule: ReminderSchedule, formatter: Formatter): strin
   return times.length === 1
     ? `One reminder a day, at ${lastTime}.`
     : `Up to ${formatter.formatCount(times.length, 'reminder')} a day, the last at ${lastTime}.`;
-}
-
-function FieldLabel({ text }: { text: string }): ReactElement {
-  return (
-    <Text variant="small" weight="semibold" color="muted" className="-mb-1">
-      {text}
-    </Text>
-  );
 }
 
 interface TimeRowProps {

@@ -11,14 +11,15 @@ export function WaterReminderCard(): ReactElement {
   const query = useReminderSettings();
   return (
     <>
+      <PermissionNotice />
       <QueryState
         query={query}
         skeleton={<Skeleton height={64} />}
+        isSection
         errorTitle="Couldn’t load your reminder"
       >
         {({ water }) => <ReminderCard reminder={water} variant="standalone" />}
       </QueryState>
-      <PermissionNotice />
     </>
   );
 }

@@ -26,14 +26,14 @@ export function WeekdayPicker({ weekday, onChange }: WeekdayPickerProps): ReactE
   return (
     <View role="radiogroup" aria-label="Day of the week" className="flex-row flex-wrap gap-2">
       {options.map((option) => (
-        <View key={option} className="min-w-[22%]">
-          <Chip
-            label={formatWeekdayName(option, 'short', formatter)}
-            accessibilityLabel={formatWeekdayName(option, 'long', formatter)}
-            isSelected={option === weekday}
-            onPress={() => onChange(option)}
-          />
-        </View>
+        <Chip
+          key={option}
+          className="min-w-[21%] grow"
+          label={formatWeekdayName(option, 'short', formatter)}
+          accessibilityLabel={formatWeekdayName(option, 'long', formatter)}
+          isSelected={option === weekday}
+          onPress={() => onChange(option)}
+        />
       ))}
     </View>
   );

@@ -21,7 +21,7 @@ export function StartupErrorScreen({ error, onRetry }: StartupErrorScreenProps):
     <Screen>
       <EmptyState
         icon="alert-circle-outline"
-        title="Couldn't open your data"
+        title="Couldn’t open your data"
         message={`Nothing has been deleted. ${advice}`}
         action={{ label: 'Try again', onPress: onRetry }}
       />

@@ -4,28 +4,26 @@ import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { getFittedFontSize } from './font-scaling';
-import { Text, type TextProps } from './text';
+import { Text } from './text';
 import { useAnimatedValue } from './use-animated-value';
 
-interface AnimatedNumberProps extends Pick<TextProps, 'variant' | 'color' | 'size' | 'testID'> {
+interface AnimatedNumberProps {
   value: number;
   /** Also receives the fractional values between two values, so it must round. */
   format: (value: number) => string;
   /** Shrinks the font so that the formatted value fits this many points. */
-  maxWidth?: number;
+  maxWidth: number;
+  testID?: string;
 }
 
 /**
- * A number, by default in the `display` style, that counts to each new `value`. Screen readers
+ * A number in the `display` style that counts to each new `value`. Screen readers
  * get only the final value. Change its `key` to switch to another quantity without counting.
  */
 export function AnimatedNumber({
   value,
   format,
   maxWidth,
-  variant = 'display',
-  color,
-  size,
   testID,
 }: AnimatedNumberProps): ReactElement {
   const animatedValue = useAnimatedValue(value, value);
@@ -40,9 +38,8 @@ export function AnimatedNumber({
   const finalText = format(value);
   const displayedText = format(displayedValue);
   const isCounting = displayedText !== finalText;
-  const fittedSize =
-    maxWidth === undefined ? size : getFittedFontSize(finalText, variant, maxWidth);
-  const textProps = { variant, color, size: fittedSize, isTabular: true };
+  const size = getFittedFontSize(finalText, 'display', maxWidth);
+  const textProps = { variant: 'display', size, isTabular: true } as const;
 
   return (
     <View>

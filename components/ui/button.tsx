@@ -44,7 +44,6 @@ interface ButtonProps extends ButtonAction {
   accessibilityLabel?: string;
   /** Layout classes. The button fills the width of a column unless it has `self-start`. */
   className?: string;
-  testID?: string;
 }
 
 /** A pill button. While `isLoading` it shows a spinner and ignores presses. */
@@ -58,7 +57,6 @@ export function Button({
   isDisabled = false,
   accessibilityLabel = label,
   className,
-  testID,
 }: ButtonProps): ReactElement {
   const { color, weight } = VARIANTS[variant];
   const { padding, textVariant, iconSize } = SIZES[size];
@@ -71,9 +69,9 @@ export function Button({
       onPress={() => {
         if (!isLoading) onPress();
       }}
-      testID={testID}
       className={clsx(
-        'flex-row items-center justify-center gap-1.5 rounded-full py-1.5',
+        // A pill on one line. `rounded-full` would turn a wrapped label's button into an oval.
+        'flex-row items-center justify-center gap-1.5 rounded-[28px] py-1.5',
         VARIANTS[variant].className,
         SIZES[size].className,
         variant === 'text' ? 'px-1' : padding,

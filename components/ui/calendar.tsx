@@ -43,41 +43,32 @@ interface CalendarGridProps {
 interface CalendarProps extends Omit<CalendarGridProps, 'month'> {
   /** The calendar opens on this date's month. */
   selectedDate: DateKey;
-  /** Called with the first day of the month that the user turned to. */
-  onMonthChange?: (firstDate: DateKey) => void;
 }
 
 const CalendarContext = createContext<CalendarGridProps | null>(null);
 
 /** A date picker: a `CalendarGrid` below the month's name and buttons that change the month. */
-export function Calendar({ onMonthChange, ...gridProps }: CalendarProps): ReactElement {
+export function Calendar(gridProps: CalendarProps): ReactElement {
   const { selectedDate, languageTag, minDate, maxDate } = gridProps;
   const [monthDate, setMonthDate] = useState(() => shiftMonth(selectedDate, 0));
-  const month = parseDateKey(monthDate);
-
-  function turnMonth(monthCount: number): void {
-    const nextMonthDate = shiftMonth(monthDate, monthCount);
-    setMonthDate(nextMonthDate);
-    onMonthChange?.(nextMonthDate);
-  }
 
   return (
     <View className="gap-2">
       <View className="flex-row items-center gap-2">
         <Text variant="heading" isHeader aria-live="polite" className="flex-1">
-          {month.toLocaleDateString(languageTag, { month: 'long', year: 'numeric' })}
+          {formatDate(parseDateKey(monthDate), languageTag, { month: 'long', year: 'numeric' })}
         </Text>
         <IconButton
           icon="chevron-back"
           label="Previous month"
           isDisabled={minDate !== undefined && monthDate <= minDate}
-          onPress={() => turnMonth(-1)}
+          onPress={() => setMonthDate(shiftMonth(monthDate, -1))}
         />
         <IconButton
           icon="chevron-forward"
           label="Next month"
           isDisabled={maxDate !== undefined && shiftMonth(monthDate, 1) > maxDate}
-          onPress={() => turnMonth(1)}
+          onPress={() => setMonthDate(shiftMonth(monthDate, 1))}
         />
       </View>
       <CalendarGrid {...gridProps} month={monthDate} />
@@ -112,6 +103,11 @@ export function CalendarGrid(props: CalendarGridProps): ReactElement {
   );
 }
 
+/** The grid is Gregorian, even where the default calendar of `languageTag` is not. */
+function formatDate(date: Date, languageTag: string, options: Intl.DateTimeFormatOptions): string {
+  return date.toLocaleDateString(languageTag, { ...options, calendar: 'gregory' });
+}
+
 /** Returns the first day of the month that is `monthCount` months after that of `date`. */
 function shiftMonth(date: DateKey, monthCount: number): DateKey {
   return toDateKey(addMonths(startOfMonth(parseDateKey(date)), monthCount));
@@ -137,9 +133,7 @@ function WeekdayNames({ month, firstWeekday, languageTag }: WeekdayNamesProps): 
           maxFontSizeMultiplier={MAX_DAY_SCALE}
           className="flex-1 text-center"
         >
-          {setDay(month, firstWeekday + offset).toLocaleDateString(languageTag, {
-            weekday: 'narrow',
-          })}
+          {formatDate(setDay(month, firstWeekday + offset), languageTag, { weekday: 'narrow' })}
         </Text>
       ))}
     </View>
@@ -154,9 +148,7 @@ function Day({ date }: { date?: DateData }): ReactElement | null {
   const { minDate = dateString, maxDate = dateString, goalColor = 'success' } = calendar;
   const isSelected = dateString === calendar.selectedDate;
   const isGoalDay = calendar.goalDates?.includes(dateString) ?? false;
-  const name = parseDateKey(dateString).toLocaleDateString(calendar.languageTag, {
-    dateStyle: 'full',
-  });
+  const name = formatDate(parseDateKey(dateString), calendar.languageTag, { dateStyle: 'full' });
 
   return (
     <Pressable

@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -19,7 +18,6 @@ interface EmptyStateProps {
   action?: ButtonAction;
   /** Use `secondary` when the screen already has a filled button. */
   actionVariant?: 'primary' | 'secondary';
-  className?: string;
 }
 
 /** An empty, error or permission state. It centres itself in the free space of a screen or card. */
@@ -30,10 +28,9 @@ export function EmptyState({
   message,
   action,
   actionVariant,
-  className,
 }: EmptyStateProps): ReactElement {
   return (
-    <View className={clsx('grow items-center justify-center px-2 py-6', className)}>
+    <View className="grow items-center justify-center px-2 py-6">
       <IconBadge icon={icon} color={color} size={64} />
       <Text variant="heading" size={20} isHeader className="mt-4 text-center">
         {title}

@@ -23,7 +23,6 @@ interface IconButtonProps {
   /** Overrides the variant's icon colour. */
   color?: ColorToken;
   isDisabled?: boolean;
-  testID?: string;
 }
 
 /** A round button of 44 points that shows only an icon. */

@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -12,14 +11,13 @@ interface ListGroupProps {
   title?: string;
   /** A muted note below the card. */
   footnote?: string;
-  className?: string;
 }
 
 /** A card of rows. */
-export function ListGroup({ children, title, footnote, className }: ListGroupProps): ReactElement {
+export function ListGroup({ children, title, footnote }: ListGroupProps): ReactElement {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
-    <View className={clsx('gap-2.5', className)}>
+    <View className="gap-2.5">
       {title && <SectionTitle title={title} />}
       <View className="rounded-row border border-border bg-surface px-card">
         {rows.map((row, index) => (

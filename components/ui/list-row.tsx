@@ -8,17 +8,19 @@ import { useIsLargeText } from './font-scaling';
 import { Icon, type IconName } from './icon';
 import { Pressable } from './pressable';
 import { Text } from './text';
+import { useIsNarrowWindow } from './use-is-narrow-window';
 
 const ROW_CLASS_NAME = 'min-h-[52px] flex-row items-center gap-gap py-2.5';
 
 export interface ListRowProps extends Pick<
   ViewProps,
-  'role' | 'aria-checked' | 'accessibilityHint' | 'testID'
+  'role' | 'aria-checked' | 'accessibilityHint'
 > {
   title: string;
   subtitle?: string;
   /** Muted text at the end of the row. It moves below the title at a large font scale. */
   value?: string;
+  /** Omitted in a narrow window at a large font scale, where a long word needs its width. */
   icon?: IconName;
   iconColor?: ColorToken;
   /** Makes the row a button. */
@@ -50,9 +52,10 @@ export function ListRow({
   ...viewProps
 }: ListRowProps): ReactElement {
   const isStacked = useIsLargeText();
+  const hasRoomForIcon = !(useIsNarrowWindow() && isStacked);
   const content = (
     <>
-      {icon && <Icon name={icon} color={iconColor} />}
+      {icon && hasRoomForIcon && <Icon name={icon} color={iconColor} />}
       <View className={clsx('flex-1', !isStacked && 'flex-row items-center gap-gap')}>
         <View className={isStacked ? undefined : 'flex-1'}>
           <Text weight="bold" color={isDanger ? 'danger' : 'text'}>

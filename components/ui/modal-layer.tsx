@@ -13,6 +13,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { ThemeVariables } from '@/contexts/theme-context';
 
 import { ToastHost } from './toast-host';
+import { useIsScreenFocused } from './use-is-screen-focused';
 
 interface ModalLayerProps {
   isOpen: boolean;
@@ -44,11 +45,13 @@ export function ModalLayer(props: ModalLayerProps): ReactElement | null {
 function RootLayer(props: ModalLayerProps): ReactElement {
   const [nestedLayer, setNestedLayer] = useState<ModalLayerProps | null>(null);
   const isMotionReduced = useReducedMotion();
+  // A native modal would stay above a screen that covers its own, as after a notification tap.
+  const isVisible = useIsScreenFocused() && props.isOpen;
   const { label, onRequestClose } = nestedLayer ?? props;
 
   return (
     <Modal
-      visible={props.isOpen}
+      visible={isVisible}
       aria-label={label}
       onRequestClose={() => onRequestClose()}
       animationType={isMotionReduced ? 'none' : 'fade'}
@@ -62,7 +65,7 @@ function RootLayer(props: ModalLayerProps): ReactElement {
             <LayerContent {...props} isCovered={nestedLayer !== null} />
           </SetNestedLayerContext>
           {nestedLayer && <LayerContent {...nestedLayer} isCovered={false} />}
-          {props.isOpen && <ToastHost layer="modal" />}
+          {isVisible && <ToastHost layer="modal" />}
         </ThemeVariables>
       </GestureHandlerRootView>
     </Modal>

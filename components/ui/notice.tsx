@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -6,6 +5,7 @@ import { useTheme } from '@/contexts/theme-context';
 import { applyOpacity, type ColorToken, OPACITY } from '@/lib/theme';
 
 import { Button, type ButtonAction } from './button';
+import { useIsLargeText } from './font-scaling';
 import { Icon, type IconName } from './icon';
 import { IconButton } from './icon-button';
 import { Text } from './text';
@@ -28,8 +28,6 @@ interface NoticeProps {
   action?: ButtonAction;
   /** Adds a "Dismiss" button. */
   onDismiss?: () => void;
-  className?: string;
-  testID?: string;
 }
 
 /** An inline message for a state such as offline, a denied permission or a failed request. */
@@ -40,19 +38,20 @@ export function Notice({
   message,
   action,
   onDismiss,
-  className,
-  testID,
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const { color } = TONES[tone];
+  const isLargeText = useIsLargeText();
 
   return (
     <View
-      testID={testID}
-      className={clsx('flex-row gap-2.5 rounded-row p-3.5', className)}
-      style={{ backgroundColor: applyOpacity(colors[color], OPACITY.tint) }}
+      className="flex-row gap-2.5 rounded-row border p-3.5"
+      style={{
+        backgroundColor: applyOpacity(colors[color], OPACITY.faint),
+        borderColor: applyOpacity(colors[color], OPACITY.tint),
+      }}
     >
-      <Icon name={icon} color={color} />
+      {!isLargeText && <Icon name={icon} color={color} />}
       <View className="flex-1">
         <View
           accessible

@@ -14,13 +14,12 @@ interface OptionCardProps {
   subtitle?: string;
   /** Bold text at the end of the row, such as a price. */
   value?: string;
-  /** An icon at the end of the row. */
+  /** An icon at the end of the row. A large font scale omits it. */
   icon?: IconName;
   iconColor?: ColorToken;
   isSelected: boolean;
   onPress: () => void;
   isDisabled?: boolean;
-  testID?: string;
 }
 
 /** A radio button as a card, named "title, subtitle, value". Group them in a `radiogroup` view. */
@@ -59,7 +58,7 @@ export function OptionCard({
         </View>
         {value && <Text variant="heading">{value}</Text>}
       </View>
-      {icon && <Icon name={icon} color={iconColor} size={22} />}
+      {icon && !isStacked && <Icon name={icon} color={iconColor} size={22} />}
     </Card>
   );
 }

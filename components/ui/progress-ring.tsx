@@ -19,23 +19,21 @@ interface ProgressRingProps {
   color: ColorToken;
   /** The text alternative, such as "6,240 of 8,000 steps". It replaces the children's text. */
   label: string;
-  /** The outer diameter in points. Defaults to 232. */
-  size?: number;
+  /** The outer diameter in points. */
+  size: number;
   /** Defaults to 20. */
   strokeWidth?: number;
   /** Centred in the ring. It must not contain a control. */
   children?: ReactNode;
-  testID?: string;
 }
 
 export function ProgressRing({
   progress,
   color,
   label,
-  size = 232,
+  size,
   strokeWidth = 20,
   children,
-  testID,
 }: ProgressRingProps): ReactElement {
   const { colors } = useTheme();
   const lapProgress = useAnimatedValue(clamp(progress, 0, MAX_LAP_COUNT));
@@ -50,7 +48,6 @@ export function ProgressRing({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(clamp(progress, 0, 1) * 100)}
-      testID={testID}
       className="items-center justify-center"
       style={{ width: size, height: size }}
     >

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { EmptyState } from './empty-state';
+import { Notice } from './notice';
 import { Skeleton } from './skeleton';
 
 interface QueryStateProps<Data> {
@@ -10,7 +11,9 @@ interface QueryStateProps<Data> {
   /** `Skeleton` blocks in the shape of the content. Defaults to three cards. */
   skeleton?: ReactNode;
   /** Such as "Couldn’t load your walks". */
-  errorTitle?: string;
+  errorTitle: string;
+  /** Shows the error as a `Notice`, for one section among others. By default it fills the screen. */
+  isSection?: boolean;
   children: (data: Data) => ReactNode;
 }
 
@@ -18,20 +21,22 @@ interface QueryStateProps<Data> {
 export function QueryState<Data>({
   query,
   skeleton,
-  errorTitle = 'Couldn’t load this',
+  errorTitle,
+  isSection = false,
   children,
 }: QueryStateProps<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);
 
   if (query.isError) {
-    return (
-      <EmptyState
-        icon="alert-circle-outline"
-        title={errorTitle}
-        message="Something went wrong while opening it. Please try again."
-        action={{ label: 'Try again', onPress: () => query.refetch() }}
-        actionVariant="secondary"
-      />
+    const error = {
+      title: errorTitle,
+      message: 'Something went wrong, but your data is safe.',
+      action: { label: 'Try again', onPress: () => query.refetch() },
+    };
+    return isSection ? (
+      <Notice {...error} icon="alert-circle" />
+    ) : (
+      <EmptyState {...error} icon="alert-circle-outline" actionVariant="secondary" />
     );
   }
 

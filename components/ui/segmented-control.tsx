@@ -7,6 +7,11 @@ import { FONT_FAMILIES, SPACING, TYPOGRAPHY } from '@/lib/theme';
 
 /** The segments share one line, so their labels cannot follow the font scale further. */
 const MAX_LABEL_SCALE = 1.3;
+/** UIKit finds a font by its PostScript name, not by the alias that expo-font registers. */
+const LABEL_FONTS = Platform.select({
+  ios: { idle: 'Manrope-SemiBold', selected: 'Manrope-Bold' },
+  default: { idle: FONT_FAMILIES.semibold, selected: FONT_FAMILIES.bold },
+});
 
 interface SegmentedControlProps<Value> {
   /** Names the group for screen readers. */
@@ -16,7 +21,6 @@ interface SegmentedControlProps<Value> {
   /** Undefined selects no segment. */
   value: Value | undefined;
   onChange: (value: Value) => void;
-  testID?: string;
 }
 
 /** One choice from a few options. On iOS it is the system's control. */
@@ -25,7 +29,6 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
-  testID,
 }: SegmentedControlProps<Value>): ReactElement {
   const { scheme, colors } = useTheme();
   const { fontScale } = useWindowDimensions();
@@ -44,7 +47,6 @@ export function SegmentedControl<Value extends string | number>({
     <View role="group" aria-label={label}>
       <NativeSegmentedControl
         {...androidLabelProps}
-        testID={testID}
         values={labels}
         selectedIndex={selectedIndex}
         onChange={({ nativeEvent }) => {
@@ -54,9 +56,10 @@ export function SegmentedControl<Value extends string | number>({
         appearance={scheme}
         backgroundColor={colors.fill}
         tintColor={colors.raised}
-        fontStyle={{ ...fontStyle, fontFamily: FONT_FAMILIES.semibold }}
-        activeFontStyle={{ ...fontStyle, fontFamily: FONT_FAMILIES.bold }}
+        fontStyle={{ ...fontStyle, fontFamily: LABEL_FONTS.idle }}
+        activeFontStyle={{ ...fontStyle, fontFamily: LABEL_FONTS.selected }}
         style={styles.control}
+        tabStyle={styles.segment}
         sliderStyle={styles.slider}
       />
     </View>
@@ -65,5 +68,7 @@ export function SegmentedControl<Value extends string | number>({
 
 const styles = StyleSheet.create({
   control: { height: SPACING.touch, borderRadius: 14 },
+  // Without a height, only a segment's label is pressable on Android.
+  segment: { height: SPACING.touch },
   slider: { top: 3, bottom: 3, borderRadius: 11 },
 });

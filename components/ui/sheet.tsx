@@ -21,6 +21,7 @@ import { DURATIONS_MS, SPACING } from '@/lib/theme';
 import { Dialog } from './dialog';
 import { IconButton } from './icon-button';
 import { ModalLayer } from './modal-layer';
+import { ScrollFade } from './scroll-fade';
 import { Text } from './text';
 import { useBottomPadding } from './use-bottom-padding';
 
@@ -41,7 +42,6 @@ interface SheetProps {
   children: ReactNode;
   /** Buttons pinned below the content and above the keyboard. */
   footer?: ReactNode;
-  testID?: string;
 }
 
 /** A bottom sheet for short input. Open one at a time: iOS presents a single modal per screen. */
@@ -82,7 +82,6 @@ function SheetPanel({
   onClose,
   children,
   footer,
-  testID,
 }: Omit<SheetProps, 'hasUnsavedInput'>): ReactElement {
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
@@ -116,13 +115,13 @@ function SheetPanel({
       keyboardVerticalOffset={SPACING.gap - bottomPadding}
       style={[styles.frame, { paddingTop: insets.top + SPACING.gap }]}
     >
-      <Animated.View style={[styles.panel, slideStyle]} testID={testID}>
+      <Animated.View style={[styles.panel, slideStyle]}>
         <View
           className="shrink rounded-t-card border border-b-0 border-border bg-background"
           style={{ paddingBottom: bottomPadding }}
         >
           <GestureDetector gesture={dragGesture}>
-            <View collapsable={false} className="px-gutter pb-2 pt-2">
+            <View collapsable={false} className="px-gutter pt-2">
               <View className="h-1 w-9 self-center rounded-full bg-muted/40" />
               <View className="mt-1 flex-row items-center gap-gap">
                 <Text variant="stat" size={22} isHeader className="flex-1">
@@ -132,15 +131,19 @@ function SheetPanel({
               </View>
             </View>
           </GestureDetector>
-          <ScrollView
-            tabIndex={0}
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-          {footer && <View className="gap-gap px-gutter pt-gap">{footer}</View>}
+          <View className="shrink">
+            <ScrollView
+              tabIndex={0}
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, { paddingBottom: footer ? SPACING.gap : 4 }]}
+            >
+              {children}
+            </ScrollView>
+            <ScrollFade edge="top" />
+            {footer && <ScrollFade edge="bottom" />}
+          </View>
+          {footer && <View className="gap-gap px-gutter pt-1">{footer}</View>}
         </View>
       </Animated.View>
     </KeyboardAvoidingView>
@@ -151,5 +154,5 @@ const styles = StyleSheet.create({
   frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   // The margin moves the side borders off screen.
   panel: { flexShrink: 1, marginHorizontal: -1 },
-  content: { gap: SPACING.gap, paddingHorizontal: SPACING.gutter, paddingVertical: 4 },
+  content: { gap: SPACING.gap, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.gap },
 });

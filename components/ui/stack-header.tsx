@@ -5,6 +5,9 @@ import { View } from 'react-native';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
+/** The title shares one row with two buttons, so it cannot follow the font scale further. */
+const MAX_TITLE_SCALE = 1.5;
+
 const NAVIGATION_BUTTONS = {
   back: { icon: 'chevron-back', label: 'Back' },
   close: { icon: 'close', label: 'Close' },
@@ -32,7 +35,13 @@ export function StackHeader({
     <View className="flex-row items-center justify-between gap-2">
       <IconButton {...NAVIGATION_BUTTONS[navigation]} onPress={() => onNavigate()} />
       {title && (
-        <Text variant="heading" isHeader numberOfLines={2} className="flex-1 text-center">
+        <Text
+          variant="heading"
+          isHeader
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          className="flex-1 text-center"
+        >
           {title}
         </Text>
       )}

@@ -29,7 +29,6 @@ interface StatRowProps {
   columnCount?: number;
   /** Defaults to `center`. */
   align?: 'start' | 'center';
-  className?: string;
 }
 
 /** A grid of `Stat` elements in equal columns. */
@@ -37,7 +36,6 @@ export function StatRow({
   children,
   columnCount: requestedColumnCount = 3,
   align = 'center',
-  className,
 }: StatRowProps): ReactElement {
   const [width, setWidth] = useState(0);
   const columnCount = Math.min(requestedColumnCount, useIsLargeText() ? 2 : Infinity);
@@ -48,7 +46,7 @@ export function StatRow({
 
   return (
     <View
-      className={clsx('flex-row flex-wrap gap-y-gap', isCentered && 'justify-center', className)}
+      className={clsx('flex-row flex-wrap gap-y-gap', isCentered && 'justify-center')}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
       <StatLayoutContext value={{ widthPercent, columnWidth, isCentered }}>
@@ -66,11 +64,10 @@ interface StatProps {
   color?: ColorToken;
   /** Set for a value that changes while it is visible. */
   isTabular?: boolean;
-  testID?: string;
 }
 
 /** A figure above its label. Screen readers announce "label: value unit". */
-export function Stat({ value, unit, label, testID, ...figureProps }: StatProps): ReactElement {
+export function Stat({ value, unit, label, ...figureProps }: StatProps): ReactElement {
   const { widthPercent, columnWidth, isCentered } = use(StatLayoutContext);
   const valueWidth = columnWidth && columnWidth * (unit ? VALUE_SHARE_WITH_UNIT : 1);
   const alignment = isCentered ? 'text-center' : undefined;
@@ -80,7 +77,6 @@ export function Stat({ value, unit, label, testID, ...figureProps }: StatProps):
       accessible
       role="group"
       aria-label={`${label}: ${unit ? `${value} ${unit}` : value}`}
-      testID={testID}
       style={widthPercent ? { width: `${widthPercent}%` } : undefined}
     >
       <Figure

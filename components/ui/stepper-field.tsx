@@ -11,10 +11,7 @@ import { Icon, type IconName } from './icon';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
-interface StepperFieldProps extends Pick<
-  TextInputProps,
-  'inputMode' | 'maxLength' | 'onBlur' | 'onSubmitEditing' | 'testID'
-> {
+interface StepperFieldProps extends Pick<TextInputProps, 'inputMode' | 'onBlur'> {
   /** Names the input. The buttons are named "Decrease label" and "Increase label". */
   label: string;
   icon?: IconName;
@@ -59,7 +56,7 @@ export function StepperField({
           {label}
         </Text>
       </View>
-      <View className="flex-row items-center gap-1 self-stretch px-1">
+      <View className="flex-row items-center gap-2.5 self-stretch">
         <IconButton
           icon="remove"
           label={`Decrease ${label}`}
@@ -74,7 +71,6 @@ export function StepperField({
             aria-label={label}
             accessibilityHint={error ?? caption}
             value={value}
-            inputMode="numeric"
             returnKeyType="done"
             selectTextOnFocus
             cursorColor={colors.text}
@@ -107,6 +103,8 @@ const styles = StyleSheet.create({
     padding: 0,
     textAlign: 'center',
     fontFamily: FONT_FAMILIES.extrabold,
+    // `getFittedFontSize` assumes digits of equal width.
+    fontVariant: ['tabular-nums'],
     letterSpacing: -1,
     // The caret shows focus.
     outlineStyle: 'solid',

@@ -12,7 +12,7 @@ const THUMB_TRAVEL = 20;
 
 interface SwitchRowProps extends Pick<
   ListRowProps,
-  'title' | 'subtitle' | 'icon' | 'iconColor' | 'isDisabled' | 'testID'
+  'title' | 'subtitle' | 'icon' | 'iconColor' | 'isDisabled'
 > {
   value: boolean;
   onValueChange: (value: boolean) => void;

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { TYPOGRAPHY } from '@/lib/theme';
+
 import { Text } from './text';
 
 interface TabHeaderProps {
@@ -16,7 +18,7 @@ export function TabHeader({ title, eyebrow, actions }: TabHeaderProps): ReactEle
   return (
     <View className="min-h-[62px] justify-end">
       {eyebrow && (
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={TYPOGRAPHY.title.maxScale}>
           {eyebrow}
         </Text>
       )}

@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import { type ReactElement, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
@@ -6,9 +5,10 @@ import { useTheme } from '@/contexts/theme-context';
 import { FONT_FAMILIES, TYPOGRAPHY } from '@/lib/theme';
 
 import { FieldError } from './field-error';
+import { FieldLabel } from './field-label';
 import { Text } from './text';
 
-export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'multiline'> {
   /** Shown above the field. It is also the field's name for screen readers. */
   label: string;
   /** A suffix inside the field, such as "kg". */
@@ -16,7 +16,6 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** A muted note below the field. `error` replaces it. */
   hint?: string;
   error?: string;
-  className?: string;
   ref?: Ref<TextInput>;
 }
 
@@ -26,7 +25,6 @@ export function TextField({
   unit,
   hint,
   error,
-  className,
   onFocus,
   onBlur,
   ...inputProps
@@ -36,10 +34,8 @@ export function TextField({
   const idleBorderColor = isFocused ? colors.primary : colors.border;
 
   return (
-    <View className={clsx('gap-1.5', className)}>
-      <Text variant="small" weight="semibold">
-        {label}
-      </Text>
+    <View className="gap-1.5">
+      <FieldLabel label={label} />
       <View
         className="flex-row items-center rounded-field border-2 bg-surface"
         style={{ borderColor: error ? colors.danger : idleBorderColor }}
@@ -51,7 +47,6 @@ export function TextField({
           cursorColor={colors.text}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={TYPOGRAPHY.heading.maxScale}
-          textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -60,7 +55,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
+          style={[styles.input, { color: colors.text }]}
           {...inputProps}
         />
         {unit && (
@@ -92,5 +87,4 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 104, fontFamily: FONT_FAMILIES.medium },
 });

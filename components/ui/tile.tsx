@@ -1,6 +1,5 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { useTheme } from '@/contexts/theme-context';
 import { applyOpacity, type ColorToken, OPACITY } from '@/lib/theme';
@@ -8,8 +7,7 @@ import { applyOpacity, type ColorToken, OPACITY } from '@/lib/theme';
 import { Icon, type IconName } from './icon';
 import { Pressable } from './pressable';
 import { Text } from './text';
-
-const NARROW_WINDOW_WIDTH = 360;
+import { useIsNarrowWindow } from './use-is-narrow-window';
 
 interface TileProps {
   icon: IconName;
@@ -21,8 +19,6 @@ interface TileProps {
   variant?: 'card' | 'tinted';
   /** Defaults to "title, caption". */
   accessibilityLabel?: string;
-  isDisabled?: boolean;
-  testID?: string;
 }
 
 /** A small pressable card. Put three in `<Columns gap={8}>`. */
@@ -31,12 +27,12 @@ export function Tile({
   color,
   title,
   caption,
+  onPress,
   variant = 'card',
   accessibilityLabel = caption ? `${title}, ${caption}` : title,
-  ...pressableProps
 }: TileProps): ReactElement {
   const { colors } = useTheme();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const isTinted = variant === 'tinted';
 
   return (
@@ -48,7 +44,7 @@ export function Tile({
         isTinted ? 'items-center' : 'border border-border bg-surface',
       )}
       style={isTinted ? { backgroundColor: applyOpacity(colors[color], OPACITY.tint) } : undefined}
-      {...pressableProps}
+      onPress={onPress}
     >
       <Icon name={icon} color={color} size={22} />
       <Text variant={isNarrow ? 'small' : 'body'} weight="bold">

@@ -35,6 +35,7 @@ export function WidgetSettingsSection(): ReactElement {
       <QueryState
         query={query}
         skeleton={<Skeleton height={200} />}
+        isSection
         errorTitle="Couldn’t load the widget"
       >
         {(snapshot) =>

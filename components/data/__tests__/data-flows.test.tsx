@@ -30,7 +30,7 @@ describe('backup', () => {
 
     await pressControl('Back up, No backup yet');
     await shareBackup();
-    await pressControl("Yes, it's saved");
+    await pressControl('Yes, it’s saved');
 
     expect(JSON.parse(phone.files.sharedFiles[0].text).format).toBe('paceful-backup');
     expect(screen.getByText('Last backup: Today')).toBeOnTheScreen();
@@ -53,7 +53,7 @@ describe('backup', () => {
     await pressControl('Back up, No backup yet');
     await pressControl('Create backup');
 
-    expect(screen.getByText("Couldn't create the backup")).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t create the backup')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   });
 });
@@ -70,7 +70,7 @@ describe('the suggestion on Home', () => {
 
     await pressControl('Back up now');
     await shareBackup();
-    await pressControl("Yes, it's saved");
+    await pressControl('Yes, it’s saved');
 
     expect(screen.queryByText('Time for a backup')).toBeNull();
   });

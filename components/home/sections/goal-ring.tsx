@@ -47,7 +47,7 @@ export function GoalRing({ metric, onPress }: GoalRingProps): ReactElement {
       accessibilityHint={`Shows ${getNextGoalMetric(metric)}`}
       onPress={onPress}
       testID="goal-ring"
-      className="self-center rounded-full"
+      className="mb-1 mt-2 self-center rounded-full"
     >
       <ProgressRing progress={value / goal} color={color} label={label} size={RING_SIZE}>
         <Icon name={isMet ? 'checkmark-circle' : icon} color={color} size={24} />
@@ -69,7 +69,12 @@ export function GoalRing({ metric, onPress }: GoalRingProps): ReactElement {
 
 export function GoalRingSkeleton(): ReactElement {
   return (
-    <Skeleton height={RING_SIZE} width={RING_SIZE} radius={RING_SIZE / 2} className="self-center" />
+    <Skeleton
+      height={RING_SIZE}
+      width={RING_SIZE}
+      radius={RING_SIZE / 2}
+      className="mb-1 mt-2 self-center"
+    />
   );
 }
 

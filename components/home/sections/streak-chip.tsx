@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Chip } from '@/components/ui/chip';
+import { useIsLargeText } from '@/components/ui/font-scaling';
 import { useIsNarrowWindow } from '@/components/ui/use-is-narrow-window';
 import { isStepGoalMet } from '@/domain/activity/day';
 import { computeCurrentStreak } from '@/domain/activity/streak';
@@ -15,6 +16,7 @@ import { dailyActivity } from '@/lib/database/schema/activity';
 export function StreakChip({ date }: { date: DateKey }): ReactElement | null {
   const { formatCount, formatNumber } = useFormatter();
   const isNarrow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
   const isGoalMet = useTodayActivity(isStepGoalMet) ?? false;
   const { data: previousDayCount } = useDatabaseQuery({
     queryKey: ['streak-before', date],
@@ -29,7 +31,7 @@ export function StreakChip({ date }: { date: DateKey }): ReactElement | null {
     <Chip
       icon="flame"
       color="calories"
-      label={isNarrow ? formatNumber(dayCount) : formatCount(dayCount, 'day')}
+      label={isNarrow || isLargeText ? formatNumber(dayCount) : formatCount(dayCount, 'day')}
       accessibilityLabel={`Streak, ${formatCount(dayCount, 'day')}`}
       onPress={() => router.navigate('/records')}
     />

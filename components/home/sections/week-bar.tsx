@@ -14,7 +14,6 @@ import { isGoalMet } from '@/domain/units/conversions';
 import { useFormatter } from '@/hooks/use-formatter';
 import { applyOpacity, OPACITY } from '@/lib/theme';
 
-export const PLOT_HEIGHT = 62;
 export const STUB_HEIGHT = 6;
 /** Keeps room for the check mark when one long day shrinks the scale. */
 const MIN_GOAL_BAR_HEIGHT = 26;
@@ -24,15 +23,16 @@ interface WeekBarProps {
   metric: GoalMetric;
   value: number;
   goal: number;
-  /** In points, from `STUB_HEIGHT` to `PLOT_HEIGHT`. */
+  /** In points, from `STUB_HEIGHT` to `plotHeight`. */
   height: number;
+  plotHeight: number;
   isToday: boolean;
   isSelected: boolean;
   onPress: (date: DateKey) => void;
 }
 
 export const WeekBar = memo(function WeekBar(props: WeekBarProps): ReactElement {
-  const { date, metric, value, goal, height, isToday, isSelected, onPress } = props;
+  const { date, metric, value, goal, height, plotHeight, isToday, isSelected, onPress } = props;
   const { colors } = useTheme();
   const { formatSpokenMetric, formatWeekday, units } = useFormatter();
   const isMet = isGoalMet(metric, value, goal, units);
@@ -53,7 +53,7 @@ export const WeekBar = memo(function WeekBar(props: WeekBarProps): ReactElement 
         onPress={() => onPress(date)}
         className="w-full items-center gap-1"
       >
-        <View style={styles.plot}>
+        <View style={[styles.plot, { height: plotHeight }]}>
           <Animated.View style={[styles.bar, { backgroundColor }, heightStyle]}>
             {isMet && <Icon name="checkmark-sharp" color="background" size={18} />}
           </Animated.View>
@@ -79,6 +79,6 @@ function getLabelColor({ isSelected, isToday }: WeekBarProps): 'background' | 't
 }
 
 const styles = StyleSheet.create({
-  plot: { height: PLOT_HEIGHT, width: '66%', maxWidth: 36, justifyContent: 'flex-end' },
+  plot: { width: '66%', maxWidth: 36, justifyContent: 'flex-end' },
   bar: { alignItems: 'center', paddingTop: 4, borderRadius: 10 },
 });

@@ -18,11 +18,14 @@ import { dailyActivity } from '@/lib/database/schema/activity';
 import { profiles } from '@/lib/database/schema/profile';
 import { resolveDays } from '@/lib/steps/resolve-days';
 
-import { PLOT_HEIGHT, STUB_HEIGHT, WeekBar } from './week-bar';
+import { STUB_HEIGHT, WeekBar } from './week-bar';
 
 const PAST_DAY_COUNT = 6;
 /** The plot's top as a multiple of the goal, unless a day exceeds it. */
 const MIN_SCALE_RATIO = 1.3;
+const PLOT_HEIGHT = 62;
+/** A week without any activity needs room only for its stubs and the goal line. */
+const EMPTY_PLOT_HEIGHT = 26;
 const CARD_HEIGHT = 110;
 
 interface WeekStripProps {
@@ -43,6 +46,7 @@ export function WeekStrip({ date, metric }: WeekStripProps): ReactElement {
     <QueryState
       query={pastDaysQuery}
       skeleton={<Skeleton height={CARD_HEIGHT} />}
+      isSection
       errorTitle="Couldn’t load your week"
     >
       {(pastDays) => <WeekChart date={date} metric={metric} pastDays={pastDays} />}
@@ -66,21 +70,23 @@ function WeekChart({ date, metric, pastDays }: WeekStripProps & { pastDays: Day[
     { date, value, goal },
   ];
   const maxValue = Math.max(goal * MIN_SCALE_RATIO, ...bars.map((bar) => bar.value));
+  const plotHeight = bars.some((bar) => bar.value > 0) ? PLOT_HEIGHT : EMPTY_PLOT_HEIGHT;
   const toHeight = (barValue: number): number =>
-    STUB_HEIGHT + Math.round((barValue / maxValue) * (PLOT_HEIGHT - STUB_HEIGHT));
+    STUB_HEIGHT + Math.round((barValue / maxValue) * (plotHeight - STUB_HEIGHT));
   const selectedBar = bars.find((bar) => bar.date === selectedDate);
 
   return (
     <View role="group" aria-label="Last 7 days">
       <Card variant="flush">
         <View className="mx-2 mb-2.5 mt-3.5 flex-row">
-          <GoalLine top={PLOT_HEIGHT - toHeight(goal)} />
+          <GoalLine top={plotHeight - toHeight(goal)} />
           {bars.map((bar) => (
             <WeekBar
               key={bar.date}
               {...bar}
               metric={metric}
               height={toHeight(bar.value)}
+              plotHeight={plotHeight}
               isToday={bar.date === date}
               isSelected={bar === selectedBar}
               onPress={toggleDate}

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { getProfile, updateProfile } from '@/lib/database/repositories/profile';
 import { flushUpdates, pressControl, renderApp } from '@/test/render-app';
@@ -20,7 +21,7 @@ test('a database that failed to open keeps its data for the retry', async () => 
   const phone = await createTestPhone();
   phone.databaseFaults.state.fault = 'open';
   await renderApp({ phone });
-  expect(screen.getByText("Couldn't open your data")).toBeOnTheScreen();
+  expect(screen.getByText('Couldn’t open your data')).toBeOnTheScreen();
 
   phone.databaseFaults.state.fault = 'none';
   await pressControl('Try again');
@@ -45,10 +46,32 @@ test('a failed write is shown and succeeds on retry', async () => {
   phone.databaseFaults.state.fault = 'write';
   await act(() => failures.attempt(saveGoal));
   await flushUpdates();
-  expect(screen.getByText(/Couldn't save/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Couldn.t save/)).toBeOnTheScreen();
 
   phone.databaseFaults.state.fault = 'none';
   await pressControl('Try again');
 
   expect((await database.read(getProfile)).stepGoal).toBe(9000);
+});
+
+test('a cleared failure removes its toast', async () => {
+  const { failures } = await (await renderApp()).loadRuntime();
+  await act(() => failures.store.setState({ failure: { message: 'Failed', retry: jest.fn() } }));
+  expect(screen.getByText('Failed')).toBeOnTheScreen();
+
+  await act(() => failures.store.setState({ failure: null }));
+
+  expect(screen.queryByText('Failed')).not.toBeOnTheScreen();
+});
+
+test('an open sheet is hidden only while another screen covers its own', async () => {
+  await renderApp({ initialUrl: '/water' });
+  await pressControl('Add a custom amount');
+  const querySheet = () => screen.queryByText('Amount', { includeHiddenElements: true });
+
+  await act(() => router.navigate('/privacy'));
+  expect(querySheet()).toBeNull();
+
+  await act(() => router.back());
+  expect(querySheet()).toBeOnTheScreen();
 });

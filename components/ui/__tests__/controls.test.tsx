@@ -106,22 +106,24 @@ test('FormTextField shows the error of its field', async () => {
 
 test('AnimatedNumber exposes only the final value while it counts', async () => {
   const format = (value) => String(Math.round(value));
-  await renderControl(<AnimatedNumber value={100} format={format} />);
-  await screen.rerender(<AnimatedNumber value={900} format={format} />);
+  await renderControl(<AnimatedNumber value={100} format={format} maxWidth={200} />);
+  await screen.rerender(<AnimatedNumber value={900} format={format} maxWidth={200} />);
   await advanceTime(100);
   expect(screen.getAllByText(/\d/, { includeHiddenElements: true })).toHaveLength(2);
   expect(screen.getByText(/\d/)).toHaveTextContent('900');
 });
 
 test('AnimatedNumber ends on the final value', async () => {
-  await renderControl(<AnimatedNumber value={100} format={String} />);
-  await screen.rerender(<AnimatedNumber value={900} format={String} />);
+  await renderControl(<AnimatedNumber value={100} format={String} maxWidth={200} />);
+  await screen.rerender(<AnimatedNumber value={900} format={String} maxWidth={200} />);
   await advanceTime(1000);
   expect(screen.getByText(/\d/, { includeHiddenElements: true })).toHaveTextContent('900');
 });
 
 test('ProgressRing keeps its accessible value in range past the goal', async () => {
-  await renderControl(<ProgressRing progress={1.5} color="steps" label="12,000 of 8,000 steps" />);
+  await renderControl(
+    <ProgressRing progress={1.5} size={232} color="steps" label="12,000 of 8,000 steps" />,
+  );
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 100, max: 100 });
 });
 
@@ -158,6 +160,22 @@ describe('toast', () => {
     await showToast({ isPersistent: true });
     await advanceTime(60_000);
     expect(screen.getByText('Saved')).toBeOnTheScreen();
+  });
+
+  test('returns after a later toast has gone when persistent', async () => {
+    await showToast({ message: 'Couldn’t save', isPersistent: true });
+    await screen.rerender(<Trigger toast={{ message: 'Drink deleted' }} />);
+    await pressButton('Show');
+    await advanceTime(4000);
+    expect(screen.getByText('Couldn’t save')).toBeOnTheScreen();
+  });
+
+  test('is replaced by a later toast when not persistent', async () => {
+    await showToast();
+    await screen.rerender(<Trigger toast={{ message: 'Drink deleted' }} />);
+    await pressButton('Show');
+    await advanceTime(4000);
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
   test('runs its action and disappears', async () => {
@@ -245,6 +263,11 @@ describe('Calendar', () => {
     expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
   });
 
+  test('names Gregorian months in a locale with another default calendar', async () => {
+    await renderCalendar({ languageTag: 'th-TH' });
+    expect(screen.getByRole('heading')).toHaveTextContent(/2027/);
+  });
+
   test('names the goal days', async () => {
     await renderCalendar({ goalDates: ['2027-01-05'] });
     expect(screen.getByRole('button', { name: /goal reached/ })).toHaveAccessibleName(
@@ -262,7 +285,11 @@ test('CalendarGrid follows its month prop', async () => {
 
 describe('QueryState', () => {
   const renderQuery = (query) =>
-    renderControl(<QueryState query={query}>{(data) => <Text>{data}</Text>}</QueryState>);
+    renderControl(
+      <QueryState query={query} errorTitle="Couldn’t load your walks">
+        {(data) => <Text>{data}</Text>}
+      </QueryState>,
+    );
 
   test('shows a skeleton while the query is pending', async () => {
     await renderQuery({ isError: false });
