@@ -1,8 +1,8 @@
 import { computeSum } from '../arrays';
-import { measurePathM } from './geometry';
+import { measureHaversineM } from './geometry';
 import { StepTimeline } from './step-timeline';
 import { selectStride } from './stride';
-import type { DistanceSample, WalkerProfile, WalkRecord } from './types';
+import type { Coordinate, DistanceSample, WalkerProfile, WalkRecord } from './types';
 import { measureWindowM, sampleStrideM } from './window-distance';
 import { replayRecord, sortRecord, type WalkWindow, WindowSplitter } from './window-splitter';
 
@@ -70,9 +70,10 @@ function sampleProgress(
   { startMs, endMs, fixes }: WalkWindow,
   timeline: StepTimeline,
 ): { elapsedMs: number; share: number }[] {
+  const pathsM = measureCumulativePathsM(fixes);
   const measureProgress = (untilMs: number): number =>
     fixes.length > 0
-      ? measurePathM(fixes.filter((fix) => fix.timestampMs <= untilMs))
+      ? (pathsM[fixes.findLastIndex((fix) => fix.timestampMs <= untilMs)] ?? 0)
       : timeline.countSteps({ startMs, endMs: untilMs }).steps;
 
   const durationMs = endMs - startMs;
@@ -84,5 +85,14 @@ function sampleProgress(
         ? measureProgress(startMs + elapsedMs) / totalProgress
         : elapsedMs / durationMs;
     return { elapsedMs, share };
+  });
+}
+
+/** Returns the length of the path from the first of `points` to each of them. */
+function measureCumulativePathsM(points: readonly Coordinate[]): number[] {
+  let pathM = 0;
+  return points.map((point, index) => {
+    pathM += measureHaversineM(points[index - 1] ?? point, point);
+    return pathM;
   });
 }

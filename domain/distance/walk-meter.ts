@@ -37,6 +37,8 @@ export class WalkMeter {
   private stride: Stride;
   private closedDistanceM = 0;
   private displayedDistanceM = 0;
+  /** True while `restore` replays the windows, whose distance it measures afterwards. */
+  private isReplaying = false;
   /** The time of the last start or resume; null while paused. */
   private activeSinceMs: number | null = null;
   /** The fixes of the current section that can still fall in the pace window. */
@@ -58,7 +60,9 @@ export class WalkMeter {
     const lastInterval = sortedRecord.activeIntervals.at(-1);
     if (!lastInterval) return meter;
 
+    meter.isReplaying = true;
     replayRecord(sortedRecord, meter.splitter);
+    meter.isReplaying = false;
     meter.activeSinceMs = lastInterval.startMs;
     if (lastInterval.isMapOn) meter.filter.enable(lastInterval.startMs);
     const lastFix = sortedRecord.fixes.at(-1);
@@ -70,7 +74,7 @@ export class WalkMeter {
     );
     if (!state.isRecording) meter.endInterval(lastInterval.endMs);
 
-    // The replay measured early windows before the stride was learned; the whole walk is better.
+    // The stride of the whole walk measures early windows better than the one known at the time.
     const openDistanceM = meter.measureOpenWindowsM(lastInterval.endMs);
     meter.closedDistanceM = measureWalk(record, profile).distanceM - openDistanceM;
     return meter;
@@ -146,6 +150,7 @@ export class WalkMeter {
       this.strideSamplesM = [...this.strideSamplesM, sampleM].slice(-MAX_STRIDE_SAMPLE_COUNT);
       this.stride = selectStride(this.strideSamplesM, this.profile);
     }
+    if (this.isReplaying) return;
     this.closedDistanceM += measureWindowM(window, this.timeline, this.stride);
   }
 }
