@@ -10,8 +10,13 @@ import { WIDGET_PLUGINS } from './widgets/plugin-config';
 type PluginList = NonNullable<ExpoConfig['plugins']>;
 
 const NOTIFICATION_ICON = './assets/notification-icon.png';
-/** Health Connect's client library requires Android 8. */
-const ANDROID_MIN_SDK_VERSION = 26;
+
+const BUILD_PROPERTIES = {
+  // Health Connect's client library requires Android 8.
+  android: { minSdkVersion: 26 },
+  // An app built with Xcode 27 crashes at launch without the scene life cycle.
+  ios: { enableSceneSupport: true },
+};
 
 const USAGE_TEXTS = {
   motion: 'Paceful counts your steps with the motion sensor. They stay on this phone.',
@@ -76,20 +81,23 @@ const WALK_PLUGINS: PluginList = [
   ],
 ];
 
+/** Xcode's Debug configuration bundles the widget's runtime with NODE_ENV set to production too. */
+function isReleaseBuild(): boolean {
+  return process.env.NODE_ENV === 'production' && process.env.CONFIGURATION !== 'Debug';
+}
+
 export default function createConfig({ config }: ConfigContext): Partial<ExpoConfig> {
-  // Expo sets NODE_ENV to production when it bundles a release, so a bad address fails the build.
-  if (process.env.NODE_ENV === 'production') {
-    parseApiUrl(process.env.EXPO_PUBLIC_API_URL, { requiresHttps: true });
-  }
+  if (isReleaseBuild()) parseApiUrl(process.env.EXPO_PUBLIC_API_URL, { requiresHttps: true });
   return {
     ...config,
     plugins: [
       // Mods run in reverse order, so this one sees what all the others added.
       './plugins/without-unused-ios-capabilities',
       './plugins/with-data-extraction-rules',
-      ['expo-build-properties', { android: { minSdkVersion: ANDROID_MIN_SDK_VERSION } }],
-      'expo-router',
-      'expo-localization',
+      ['expo-build-properties', BUILD_PROPERTIES],
+      ['expo-router', { sitemap: false }],
+      // All text is English, and a mirrored layout would separate chart labels from their bars.
+      ['expo-localization', { supportsRTL: false }],
       'expo-sqlite',
       '@react-native-community/datetimepicker',
       ['expo-notifications', { icon: NOTIFICATION_ICON, color: PALETTES.light.steps }],

@@ -7,6 +7,9 @@ module.exports = {
   version: expo.version,
   scheme: expo.scheme,
   userInterfaceStyle: expo.userInterfaceStyle,
+  // The CLI needs the identifiers to open the installed development build.
+  ios: { bundleIdentifier: expo.ios.bundleIdentifier },
+  android: { package: expo.android.package },
   platforms: [...expo.platforms, 'web'],
   web: { output: 'single' },
 };

@@ -35,6 +35,7 @@ const WIDGET_PLUGINS = [
           name: WIDGET_NAME,
           label: DISPLAY_NAME,
           description: DESCRIPTION,
+          previewImage: './assets/widget-preview.png',
           minWidth: '130dp',
           minHeight: '150dp',
           targetCellWidth: 2,

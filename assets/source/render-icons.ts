@@ -1,8 +1,9 @@
-/** Renders the PNG icons from mark.svg. Usage: npx tsx assets/source/render-icons.ts CHROMIUM_PATH */
+/** Renders the PNG images from their sources here. Usage: npx tsx assets/source/render-icons.ts CHROMIUM_PATH */
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { pathToFileURL } from 'node:url';
 
-import { chromium } from '@playwright/test';
+import { type Browser, chromium } from '@playwright/test';
 
 import { PALETTES } from '../../lib/theme';
 
@@ -22,20 +23,35 @@ const ICONS = [
   { name: 'splash-icon-dark', size: 1024, scale: 1, style: ON_DARK },
 ];
 
-async function renderIcons(executablePath: string | undefined): Promise<void> {
+async function renderIcons(browser: Browser): Promise<void> {
   const mark = await readFile(path.join(__dirname, 'mark.svg'), 'utf8');
-  const browser = await chromium.launch({ executablePath });
   for (const { name, size, scale, style } of ICONS) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });
     await page.setContent(
       `<body style="margin: 0; overflow: hidden; ${style}"><div style="scale: ${scale}">${mark}</div>`,
     );
-    await page.screenshot({
-      path: path.join(__dirname, '..', `${name}.png`),
-      omitBackground: true,
-    });
+    await page.screenshot({ path: getOutputPath(name), omitBackground: true });
   }
+}
+
+/** Android's widget picker shows this image. */
+async function renderWidgetPreview(browser: Browser): Promise<void> {
+  const page = await browser.newPage({ deviceScaleFactor: 3 });
+  await page.goto(pathToFileURL(path.join(__dirname, 'widget-preview.html')).href);
+  await page
+    .locator('main')
+    .screenshot({ path: getOutputPath('widget-preview'), omitBackground: true });
+}
+
+function getOutputPath(name: string): string {
+  return path.join(__dirname, '..', `${name}.png`);
+}
+
+async function renderImages(executablePath: string | undefined): Promise<void> {
+  const browser = await chromium.launch({ executablePath });
+  await renderIcons(browser);
+  await renderWidgetPreview(browser);
   await browser.close();
 }
 
-void renderIcons(process.argv[2]);
+void renderImages(process.argv[2]);

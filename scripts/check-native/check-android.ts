@@ -26,7 +26,6 @@ const EXPECTED_PERMISSIONS = [
   'android.permission.FOREGROUND_SERVICE',
   'android.permission.FOREGROUND_SERVICE_LOCATION',
   'android.permission.INTERNET',
-  'android.permission.MODIFY_AUDIO_SETTINGS',
   'android.permission.POST_NOTIFICATIONS',
   'android.permission.RECEIVE_BOOT_COMPLETED',
   'android.permission.VIBRATE',
@@ -61,9 +60,12 @@ export async function checkAndroidProject(projectDirectory: string): Promise<voi
     expoProjects.some(({ packages }) => packages.includes('expo.modules.privacy.PrivacyPackage')),
     'Autolinking must find PrivacyPackage, which opens the privacy policy for Health Connect',
   );
+  const readText = (filePath: string): string =>
+    fs.readFileSync(path.join(androidDirectory, filePath), 'utf8');
+  assert.match(readText('gradle.properties'), /^android\.minSdkVersion=26$/m);
   assert.match(
-    fs.readFileSync(path.join(androidDirectory, 'gradle.properties'), 'utf8'),
-    /^android\.minSdkVersion=26$/m,
+    readText('app/src/main/res/values/strings.xml'),
+    /name="ExpoLocalization_supportsRTL"[^>]*>false</,
   );
   console.log(`android project: ${EXPECTED_PERMISSIONS.length} permissions, no cloud backup`);
 }

@@ -43,6 +43,7 @@ export function checkIosProject(projectDirectory: string): void {
     'com.apple.security.application-groups': [APP_GROUP],
   });
   assert.match(readText('Paceful.xcodeproj/project.pbxproj'), /TARGETED_DEVICE_FAMILY = "?1"?;/);
+  checkPrivacyManifest(readPlist('Paceful/PrivacyInfo.xcprivacy'));
   checkBackupExclusion();
   console.log(`ios project: ${EXPECTED_USAGE_KEYS.length} usage texts, no push entitlement`);
 }
@@ -58,9 +59,21 @@ function checkInfo(info: Record<string, unknown>): void {
     new Set(info.UIBackgroundModes as string[]),
     new Set(['audio', 'location', 'processing']),
   );
+  assert.ok(info.UIApplicationSceneManifest, 'Info.plist must declare the scene life cycle');
   for (const [key, expected] of Object.entries(EXPECTED_INFO_VALUES)) {
     assert.deepEqual({ [key]: info[key] }, { [key]: expected });
   }
+}
+
+function checkPrivacyManifest(manifest: Record<string, unknown>): void {
+  assert.equal(manifest.NSPrivacyTracking, false);
+  assert.deepEqual(manifest.NSPrivacyAccessedAPITypes, [
+    {
+      NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+      // 1C8F.1 covers the app group's defaults. expo-widgets uses them and declares no reason.
+      NSPrivacyAccessedAPITypeReasons: ['CA92.1', '1C8F.1'],
+    },
+  ]);
 }
 
 function checkBackupExclusion(): void {

@@ -1,10 +1,8 @@
-import { Platform } from 'react-native';
-
+// The iOS implementation. Android resolves phone-health-store.android.ts, so neither platform
+// loads the other's library.
 import type { KeyValueStorage } from '../system';
-import { createHealthConnectStore } from './health-connect-store';
 import { createHealthKitStore } from './health-kit-store';
 import type { HealthStore } from './step-sources';
 
-export function createPhoneHealthStore(storage: KeyValueStorage): HealthStore {
-  return Platform.OS === 'android' ? createHealthConnectStore(storage) : createHealthKitStore();
-}
+export const createPhoneHealthStore: (storage: KeyValueStorage) => HealthStore =
+  createHealthKitStore;

@@ -1,0 +1,1 @@
+export { createHealthConnectStore as createPhoneHealthStore } from './health-connect-store';
