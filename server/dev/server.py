@@ -52,9 +52,9 @@ def main() -> None:
     try:
         settings = load_settings(DevSettings)
         coach = create_coach()
-        listener = open_listener(settings.api_host, settings.api_port)
         create_database_if_missing(settings.database_url)
         migrate_database(settings.database_url)
+        listener = open_listener(settings.api_host, settings.api_port)
     except StartupError as error:
         sys.exit(str(error))
     configure_logging(structlog.dev.ConsoleRenderer(colors=sys.stdout.isatty()))

@@ -13,6 +13,7 @@ from pydantic import (
     SecretStr,
     ValidationError,
 )
+from pydantic_core import ErrorDetails
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import URL, make_url
 from sqlalchemy.exc import ArgumentError
@@ -81,16 +82,20 @@ class CoachSettings(EnvironmentSettings):
 SettingsT = TypeVar("SettingsT", bound=EnvironmentSettings)
 
 
+def describe_setting_error(detail: ErrorDetails) -> str:
+    name = str(detail["loc"][0]).upper()
+    if detail["type"] == "missing":
+        return f"{name} is not set"
+    return f"{name} is invalid ({detail['msg'].removeprefix('Value error, ')})"
+
+
 def load_settings(settings_class: type[SettingsT]) -> SettingsT:
     """Read the environment, or raise StartupError naming each missing or invalid variable."""
     try:
         return settings_class()
     except ValidationError as error:
-        problems = [
-            f"{str(detail['loc'][0]).upper()} "
-            + ("is not set" if detail["type"] == "missing" else f"is invalid ({detail['msg']})")
-            for detail in error.errors()
-        ]
+        problems = "; ".join(map(describe_setting_error, error.errors()))
         raise StartupError(
-            f"{'; '.join(problems)}. Set each in the environment; see docs/server.md."
+            f"{problems}. Set each in the environment, or in .env for the npm scripts; "
+            "see docs/server.md."
         ) from None

@@ -54,8 +54,9 @@ def isolate_environment(monkeypatch):
 @pytest.fixture
 def database_url(session_database_url):
     """The migrated test database, with no rows."""
-    execute_sql(session_database_url, "DELETE FROM plan_progressions")
-    execute_sql(session_database_url, "DELETE FROM rate_limit_counters")
+    execute_sql(
+        session_database_url, "DELETE FROM plan_progressions; DELETE FROM rate_limit_counters"
+    )
     return session_database_url
 
 

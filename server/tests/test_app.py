@@ -2,7 +2,8 @@ import json
 
 from dev.databases import SERVER_DIRECTORY
 from dev.stand_in_coach import StandInCoach
-from tests.support import FIRST_PLAN_BODY, assert_error, post_plan, post_raw_body, run_module
+from paceful_api.openapi import render_openapi
+from tests.support import FIRST_PLAN_BODY, assert_error, post_plan, post_raw_body
 
 BODY_AT_LIMIT = json.dumps(FIRST_PLAN_BODY).ljust(16 * 1024).encode()
 
@@ -51,6 +52,5 @@ def test_cross_origin_requests_are_not_allowed(client):
 
 
 def test_openapi_file_is_current():
-    generated = run_module(["paceful_api.openapi"], settings={}).stdout
     committed = (SERVER_DIRECTORY / "openapi.json").read_text()
-    assert generated == committed, "Run: python -m paceful_api.openapi > openapi.json"
+    assert committed == f"{render_openapi()}\n", "Run: npm run generate:api"

@@ -1,6 +1,8 @@
 from contextlib import contextmanager
 
+import pytest
 from alembic import command
+from alembic.util import CommandError
 from sqlalchemy import inspect, text
 
 from dev.databases import (
@@ -47,6 +49,18 @@ def test_migrations_run_up_and_down(empty_database_url):
     assert get_table_names(empty_database_url) == {"plan_progressions", "rate_limit_counters"}
     command.downgrade(config, "base")
     assert get_table_names(empty_database_url) == set()
+
+
+def test_migration_without_database_url_names_the_variable():
+    with pytest.raises(CommandError, match="DATABASE_URL is not set"):
+        command.upgrade(create_alembic_config(None), "head")
+
+
+def test_migration_of_an_unreachable_database_gives_the_reason(database_url):
+    with reserve_closed_port() as port:
+        config = create_alembic_config(database_url.set(host=LOOPBACK_HOST, port=port, query={}))
+        with pytest.raises(CommandError, match=r"Cannot connect to DATABASE_URL \(connection"):
+            command.upgrade(config, "head")
 
 
 def test_ready_succeeds_on_a_migrated_database(client):

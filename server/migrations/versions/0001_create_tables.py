@@ -14,6 +14,7 @@ def upgrade() -> None:
         sa.Column("week_index", sa.Integer(), nullable=False),
         sa.Column("level", sa.SmallInteger(), nullable=False),
         sa.Column("progression_index", sa.Integer(), nullable=False),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("install_id", "week_index", name=op.f("pk_plan_progressions")),
     )
     op.create_table(

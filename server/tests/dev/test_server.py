@@ -7,7 +7,7 @@ from pydantic import ValidationError
 from dev import outcomes
 from dev.databases import execute_database_command
 from dev.processes import LOOPBACK_HOST, find_free_port, run_server_process
-from dev.server import create_coach, create_dev_app
+from dev.server import create_coach, create_dev_app, main
 from paceful_api.http_server import open_listener
 from paceful_api.plans.schemas import PlanResponse
 from paceful_api.settings import StartupError
@@ -29,10 +29,13 @@ def create_variables(url):
     return {"DATABASE_URL": url.render_as_string(hide_password=False)}
 
 
-def assert_startup_fails(settings, expected_text):
-    result = run_module(["dev"], {"API_PORT": str(find_free_port())} | settings)
-    [line] = (result.stdout + result.stderr).splitlines()
-    assert result.returncode == 1
+def assert_startup_fails(monkeypatch, variables, expected_text):
+    defaults = {"API_HOST": LOOPBACK_HOST, "API_PORT": str(find_free_port())}
+    for name, value in (defaults | variables).items():
+        monkeypatch.setenv(name, value)
+    with pytest.raises(SystemExit) as exit_info:
+        main()
+    [line] = exit_info.value.code.splitlines()
     assert expected_text in line
 
 
@@ -48,19 +51,24 @@ def test_startup_creates_and_migrates_a_missing_database(empty_database_url):
 
 
 def test_missing_database_url_prints_one_line():
-    assert_startup_fails({}, "DATABASE_URL is not set")
+    result = run_module(["dev"], settings={})
+    [line] = (result.stdout + result.stderr).splitlines()
+    assert result.returncode == 1
+    assert "DATABASE_URL is not set" in line
 
 
-def test_unreachable_database_prints_one_line(database_url):
+def test_unreachable_database_prints_one_line(monkeypatch, database_url):
     with reserve_closed_port() as port:
         url = database_url.set(host=LOOPBACK_HOST, port=port, query={})
-        assert_startup_fails(create_variables(url), "Start PostgreSQL")
+        assert_startup_fails(monkeypatch, create_variables(url), "Start PostgreSQL")
 
 
-def test_busy_port_prints_one_line(database_url):
+def test_busy_port_prints_one_line(monkeypatch, database_url):
     with open_listener(LOOPBACK_HOST, 0) as listener:
         port = str(listener.getsockname()[1])
-        assert_startup_fails(create_variables(database_url) | {"API_PORT": port}, "API_PORT")
+        assert_startup_fails(
+            monkeypatch, create_variables(database_url) | {"API_PORT": port}, "API_PORT"
+        )
 
 
 def test_coach_variables_select_the_real_model(monkeypatch, start_app, provider, provider_url):
