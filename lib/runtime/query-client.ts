@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryFilters } from '@tanstack/react-query';
 import { getTableName, type Table } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
@@ -27,11 +27,19 @@ export function createQueryClient(database: Database): QueryClient {
       mutations: { networkMode: 'always' },
     },
   });
-  database.watchCommits((changedTableNames) => {
-    void queryClient.invalidateQueries({
-      predicate: ({ meta }) =>
-        meta?.tableNames.some((name) => changedTableNames.has(name)) ?? false,
-    });
-  });
+  database.watchCommits((changedTableNames) => void refreshQueries(queryClient, changedTableNames));
   return queryClient;
+}
+
+async function refreshQueries(
+  queryClient: QueryClient,
+  changedTableNames: ReadonlySet<string>,
+): Promise<void> {
+  const filters: QueryFilters = {
+    predicate: ({ meta }) => meta?.tableNames.some((name) => changedTableNames.has(name)) ?? false,
+  };
+  // Invalidation alone restarts neither a first fetch nor that of an unobserved query, whose
+  // result from before the commit would then count as fresh.
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
 }
