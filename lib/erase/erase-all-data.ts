@@ -23,8 +23,8 @@ export async function eraseAllData(runtime: Runtime): Promise<void> {
     await database.write(deleteUserData);
     return storeResults;
   });
-  await database.read(vacuumDatabase);
-  await database.truncateLog();
+  // The log holds the erased rows, also when there is no free space for the vacuum.
+  await database.read(vacuumDatabase).finally(() => database.truncateLog());
   const failure = results.find((result) => result.status === 'rejected');
   if (failure) throw failure.reason;
 }

@@ -5,6 +5,8 @@ import { readAllRows } from '@/test/database-rows';
 import { createTestPhone } from '@/test/test-phone';
 
 import { planCredits } from '../../database/schema/entitlement';
+import { finishOnboarding } from '../../onboarding/finish-onboarding';
+import { createOnboardingState } from '../../onboarding/onboarding-state';
 import { startRuntime } from '../../runtime/runtime';
 import { eraseAllData } from '../erase-all-data';
 
@@ -96,4 +98,49 @@ test('a store that fails is reported, and the database is still erased', async (
   await expect(eraseAllData(runtime)).rejects.toThrow('Access denied');
 
   expect(await listFilledTableNames()).not.toContain('profiles');
+});
+
+test('the write-ahead log is truncated even when there is no space to vacuum', async () => {
+  const truncateLog = jest.spyOn(runtime.database, 'truncateLog');
+  const { query } = phone.connection;
+  jest
+    .spyOn(phone.connection, 'query')
+    .mockImplementation((statement, parameters) =>
+      statement === 'vacuum'
+        ? Promise.reject(new Error('database or disk is full'))
+        : query(statement, parameters),
+    );
+
+  await expect(eraseAllData(runtime)).rejects.toThrow('vacuum');
+
+  expect(truncateLog).toHaveBeenCalled();
+});
+
+describe('onboarding after an erase', () => {
+  beforeEach(async () => {
+    await eraseAndSettle();
+    const heightCm = { centimeters: '180', feet: '', inches: '' };
+    const bodyText = { heightCm, weightKg: '80', ageYears: '30', sex: 'male' };
+    await finishOnboarding(runtime, { ...createOnboardingState(phone.locale), bodyText });
+    await jest.advanceTimersByTimeAsync(60_000);
+  });
+
+  test('counts each live step once, for the new profile', () => {
+    phone.stepSensor.addSteps(100);
+
+    expect(runtime.stepTracker.store.getState().today).toMatchObject({ steps: 100, heightCm: 180 });
+  });
+
+  test('restores the widget and the walk reminder', async () => {
+    expect(phone.widgetPublisher.publishedSnapshots.at(-1)).toMatchObject({ steps: 0 });
+    expect(await phone.reminders.listPendingIds()).toEqual([expect.stringContaining('walk')]);
+  });
+
+  test('requests a first plan with a new install id', async () => {
+    await runtime.planCreator.createPlan({ goal: 'fitness', level: 1 });
+
+    const [{ headers, body }] = phone.planServer.requests;
+    expect(readFixture()).not.toContain(headers['x-install-id']);
+    expect(body.previousWeekIndex).toBeNull();
+  });
 });
