@@ -7,6 +7,7 @@ import {
   type TableSpec,
 } from './backup-format';
 import { decodeColumns } from './block-codec';
+import { TimestampValidator } from './timestamp-validator';
 import { createValueCheck } from './value-rules';
 
 const PROFILE_TABLE_NAME = 'profiles';
@@ -17,13 +18,14 @@ interface ForeignKey {
 }
 
 /**
- * Checks the blocks of a backup, which may arrive in any order. It retains only the row counts
- * and the distinct values on both sides of each foreign key.
+ * Checks the blocks of a backup, which may arrive in any order. It retains only the row counts,
+ * the earliest times and the distinct values on both sides of each foreign key.
  */
 export class ContentValidator<Table extends TableSpec> {
   private readonly rowCounts: Record<string, number>;
   private readonly foreignKeys: ForeignKey[];
   private readonly keysByPath = new Map<string, Set<unknown>>();
+  private readonly timestamps = new TimestampValidator();
 
   constructor(private readonly tables: readonly Table[]) {
     this.rowCounts = Object.fromEntries(tables.map(({ name }) => [name, 0]));
@@ -57,6 +59,7 @@ export class ContentValidator<Table extends TableSpec> {
       if (declaredRowCounts[name] !== rowCount) throw new BackupError('row-count', name);
     }
     this.foreignKeys.forEach((foreignKey) => this.validateForeignKey(foreignKey));
+    this.timestamps.finish();
     return this.rowCounts;
   }
 
@@ -71,6 +74,7 @@ export class ContentValidator<Table extends TableSpec> {
       }
       if (value !== null) keys?.add(value);
     });
+    this.timestamps.addColumn(path, column.name, values as StoredValue[]);
   }
 
   private validateForeignKey({ childPath, parentPath }: ForeignKey): void {

@@ -4,7 +4,7 @@ import { parseDateKey } from '../date-keys';
 import { INPUT_LIMITS, type Limits } from '../input/limits';
 import { type ColumnSpec, type ColumnType, isJsonObject } from './backup-format';
 
-const TIMESTAMP_LIMITS: Limits = { min: 0, max: Date.UTC(2200, 0, 1) };
+const TIMESTAMP_LIMITS: Limits = { min: Date.UTC(1900, 0, 1), max: Date.UTC(2200, 0, 1) };
 const DEFAULT_LIMITS: Limits = { min: 0, max: Number.MAX_SAFE_INTEGER };
 const STEP_LIMITS: Limits = { min: 0, max: 100_000_000 };
 
@@ -44,9 +44,13 @@ const TYPE_CHECKS: Record<ColumnType, (value: unknown) => boolean> = {
 
 type ValueCheck = (value: unknown) => 'wrong-type' | 'impossible-value' | null;
 
+export function isTimestampColumn(columnName: string): boolean {
+  return columnName.endsWith('Ms');
+}
+
 export function getNumberLimits(columnName: string): Limits {
   return (
-    NUMBER_LIMITS[columnName] ?? (columnName.endsWith('Ms') ? TIMESTAMP_LIMITS : DEFAULT_LIMITS)
+    NUMBER_LIMITS[columnName] ?? (isTimestampColumn(columnName) ? TIMESTAMP_LIMITS : DEFAULT_LIMITS)
   );
 }
 

@@ -1,5 +1,7 @@
 import Papa from 'papaparse';
 
+import { getDecimalSeparator } from '../format/number-formatter';
+
 export type CsvCell = string | number | null;
 
 export interface CsvTable {
@@ -17,7 +19,7 @@ const FORMULA_PREFIX = /^[=+\-@\t\r]/;
  * separator is a comma, numbers use it and semicolons separate the fields.
  */
 export function formatCsv({ header, rows }: CsvTable, languageTag: string): string {
-  const usesDecimalComma = new Intl.NumberFormat(languageTag).format(0.5).includes(',');
+  const usesDecimalComma = getDecimalSeparator(languageTag) === ',';
   const formatCell = (cell: CsvCell): CsvCell =>
     usesDecimalComma && typeof cell === 'number' ? String(cell).replace('.', ',') : cell;
   const text = Papa.unparse([header, ...rows.map((row) => row.map(formatCell))], {

@@ -1,7 +1,7 @@
 import { addDaysToKey } from '../date-keys';
 import type { LocaleSettings } from '../locale';
+import { memoizeByKey } from '../memoize';
 import type { DateKey } from '../time';
-import { memoizeByKey } from './memoize';
 
 export type NameWidth = 'narrow' | 'short' | 'long';
 

@@ -1,5 +1,7 @@
+import { memoizeByKey } from '../memoize';
 import { roundToDigits } from '../units/rounding';
-import { memoizeByKey } from './memoize';
+
+export type DecimalSeparator = '.' | ',';
 
 export interface NumberFormatter {
   /** "8,000", or "5.60" when `fractionDigits` is 2. */
@@ -12,6 +14,11 @@ export interface NumberFormatter {
   formatPercent(ratio: number): string;
   /** "1 day" or "5 days". `pluralNoun` defaults to `singularNoun` followed by "s". */
   formatCount(count: number, singularNoun: string, pluralNoun?: string): string;
+}
+
+/** A locale with another separator, such as Arabic, gets the dot. */
+export function getDecimalSeparator(languageTag: string): DecimalSeparator {
+  return new Intl.NumberFormat(languageTag).format(0.5).includes(',') ? ',' : '.';
 }
 
 /** Values are rounded before they reach Intl, so that every platform agrees with `isGoalMet`. */

@@ -10,7 +10,7 @@ export interface PaceFormatter {
   formatPaceParts(secPerKm: number | null): MeasurementParts;
   /** "11:42 /km". */
   formatPace(secPerKm: number | null): string;
-  /** "11 minutes 42 seconds per kilometer", or "not available". */
+  /** "11 minutes 42 seconds per kilometre", or "not available". */
   formatSpokenPace(secPerKm: number | null): string;
 }
 

@@ -1,9 +1,10 @@
 import type { Formatter } from '../format/formatter';
+import type { DecimalSeparator } from '../format/number-formatter';
 import type { UnitSystem } from '../locale';
 import type { Metric } from '../metrics';
 import { convertToUnit, type DisplayUnit, getDisplayUnit, YEAR } from '../units/display-units';
 import { clampToLimits, INPUT_LIMITS, type Limits } from './limits';
-import { type DecimalSeparator, type NumberError, parseNumber } from './number-parser';
+import { type NumberError, parseNumber } from './number-parser';
 
 /** An input with one text box. Height has two in imperial units, and its own functions. */
 export type NumericField = Exclude<keyof typeof INPUT_LIMITS, 'heightCm'>;

@@ -1,4 +1,5 @@
 import type { Formatter } from '../format/formatter';
+import type { DecimalSeparator } from '../format/number-formatter';
 import { INCHES_PER_FOOT, toFeetAndInches } from '../units/conversions';
 import { CENTIMETER, convertToUnit, FOOT, INCH } from '../units/display-units';
 import { roundToDigits } from '../units/rounding';
@@ -12,7 +13,7 @@ import {
   validateDisplayValue,
 } from './fields';
 import { INPUT_LIMITS } from './limits';
-import { type DecimalSeparator, parseNumber } from './number-parser';
+import { parseNumber } from './number-parser';
 
 /** The form value of a height. Only the text boxes of the active unit system are read. */
 export interface HeightText {

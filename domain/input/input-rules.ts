@@ -1,6 +1,7 @@
 import { number, type NumberSchema } from 'yup';
 
 import { createFormatter } from '../format/formatter';
+import { getDecimalSeparator } from '../format/number-formatter';
 import type { LocaleSettings, UnitSystem } from '../locale';
 import {
   type FieldResult,
@@ -47,7 +48,7 @@ function createSchema<Text>(
 
 export function createInputRules(locale: LocaleSettings, units: UnitSystem): InputRules {
   const formatter = createFormatter(locale, units);
-  const decimalSeparator = formatter.formatNumber(0.5, 1).includes(',') ? ',' : '.';
+  const decimalSeparator = getDecimalSeparator(locale.languageTag);
 
   function parseField(field: NumericField, text: string, currentValue?: number): FieldResult {
     return parseFieldText(text, getFieldRule(field, formatter), decimalSeparator, currentValue);

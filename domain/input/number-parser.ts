@@ -1,22 +1,22 @@
+import type { DecimalSeparator } from '../format/number-formatter';
 import type { DisplayUnit } from '../units/display-units';
 
-export type DecimalSeparator = '.' | ',';
 export type NumberError =
   'empty' | 'tooLong' | 'negative' | 'notNumeric' | 'ambiguous' | 'tooManyDecimals';
 export type ParsedNumber = { value: number } | { error: NumberError };
 
 const MAX_TEXT_LENGTH = 32;
 
-/** The code point of zero in Arabic-Indic, Persian, Devanagari, Bengali and full-width digits. */
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xff10];
+/** The zero of Arabic-Indic, Persian, Devanagari, Bengali, Burmese and full-width digits. */
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0x1040, 0xff10];
 
 /** Spellings accepted in addition to the label and the names of a unit, keyed by its label. */
 const UNIT_ALIASES: Record<string, string[]> = {
   kg: ['kgs', 'kilo', 'kilos'],
   lb: ['lbs'],
-  km: ['kilometre', 'kilometres'],
-  cm: ['centimetre', 'centimetres'],
-  ml: ['millilitre', 'millilitres'],
+  km: ['kilometer', 'kilometers'],
+  cm: ['centimeter', 'centimeters'],
+  ml: ['milliliter', 'milliliters'],
   'fl oz': ['oz', 'ounce', 'ounces'],
   kcal: ['cal'],
   ft: ["'"],

@@ -34,7 +34,7 @@ const STEP = defineUnit('steps', 'step');
 const KILOCALORIE = defineUnit('kcal', 'calorie');
 const MINUTE = defineUnit('min', 'minute');
 export const YEAR = defineUnit('years', 'year');
-export const CENTIMETER = defineUnit('cm', 'centimeter', { fractionDigits: 1 });
+export const CENTIMETER = defineUnit('cm', 'centimetre', { fractionDigits: 1 });
 export const FOOT = defineUnit('ft', 'foot', { pluralName: 'feet', storedPerUnit: 30.48 });
 export const INCH = defineUnit('in', 'inch', {
   pluralName: 'inches',
@@ -46,12 +46,12 @@ export const INCH = defineUnit('in', 'inch', {
 const METRIC_UNITS: Record<Metric, Record<UnitSystem, DisplayUnit>> = {
   steps: { metric: STEP, imperial: STEP },
   distance: {
-    metric: defineUnit('km', 'kilometer', { storedPerUnit: 1000, ...DISTANCE_PRECISION }),
+    metric: defineUnit('km', 'kilometre', { storedPerUnit: 1000, ...DISTANCE_PRECISION }),
     imperial: defineUnit('mi', 'mile', { storedPerUnit: 1609.344, ...DISTANCE_PRECISION }),
   },
   calories: { metric: KILOCALORIE, imperial: KILOCALORIE },
   water: {
-    metric: defineUnit('ml', 'milliliter'),
+    metric: defineUnit('ml', 'millilitre'),
     imperial: defineUnit('fl oz', 'fluid ounce', {
       storedPerUnit: 29.5735295625,
       fractionDigits: 1,

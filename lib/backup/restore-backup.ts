@@ -1,6 +1,6 @@
 import { BackupError } from '@/domain/backup/backup-error';
 import type { BackupSummary } from '@/domain/backup/backup-format';
-import { memoizeByKey } from '@/domain/format/memoize';
+import { memoizeByKey } from '@/domain/memoize';
 
 import type { Session } from '../database/database';
 import {

@@ -32,6 +32,13 @@ function setFirstValue(tableName, columnName, value) {
   return editFixture((_backup, tables) => (tables[tableName][0][columnName][0] = value));
 }
 
+function convertToSeconds(tableName, columnName) {
+  return editFixture((_backup, tables) => {
+    const [block] = tables[tableName];
+    block[columnName] = block[columnName].map((timeMs) => Math.floor(timeMs / 1000));
+  });
+}
+
 let app;
 beforeEach(async () => {
   app = await createIdleRuntime({});
@@ -105,6 +112,9 @@ test.each([
   ['impossible-value', '30 February', setFirstValue('weight_entries', 'date', '2027-02-30')],
   ['impossible-value', 'a time of 25:00', setFirstValue('reminders', 'time', '25:00')],
   ['impossible-value', 'invalid JSON text', setFirstValue('walks', 'skippedSegmentIds', '{')],
+  ['impossible-value', 'day bounds in seconds', convertToSeconds('daily_activity', 'startMs')],
+  ['impossible-value', 'a walk timed in seconds', convertToSeconds('walks', 'startedAtMs')],
+  ['impossible-value', 'microseconds', setFirstValue('walks', 'startedAtMs', 1.8e15)],
   ['broken-reference', 'a point of no walk', setFirstValue('route_points', 'walkId', 'walk-9')],
   ['duplicate-row', 'a repeated id', setFirstValue('water_entries', 'id', 'drink-2')],
   ['no-profile', 'no profile', editFixture((_backup, tables) => delete tables.profiles)],

@@ -2,10 +2,11 @@ import fc from 'fast-check';
 
 import { loadSampleData } from '@/dev/sample-data/load-sample-data';
 import { SimulatedWalker } from '@/dev/simulated/walk-simulation';
-import { getNumberLimits } from '@/domain/backup/value-rules';
+import { getNumberLimits, isTimestampColumn } from '@/domain/backup/value-rules';
 import { backUpToText, createIdleRuntime, restoreContent } from '@/test/backup-helpers';
 import { readAllRows } from '@/test/database-rows';
 import { createTestPhone } from '@/test/test-phone';
+import { setTimeZone } from '@/test/time-zone';
 
 import { createRowInserter } from '../../database/repositories/table-rows';
 import { deleteUserData } from '../../database/repositories/user-data';
@@ -13,8 +14,10 @@ import { eraseAllData } from '../../erase/erase-all-data';
 import { startRuntime } from '../../runtime/runtime';
 import { BACKUP_TABLES } from '../backup-tables';
 
+// Restore refuses a timestamp long before every date, so timestamps start where the dates end.
+const LAST_DATE = new Date('2100-01-01');
 const dateArbitrary = fc
-  .date({ min: new Date('2000-01-01'), max: new Date('2100-01-01'), noInvalidDate: true })
+  .date({ min: new Date('2000-01-01'), max: LAST_DATE, noInvalidDate: true })
   .map((date) => date.toISOString());
 const clockTimeArbitrary = dateArbitrary.map((text) => text.slice(11, 16));
 const TEXT_ARBITRARIES = {
@@ -34,6 +37,8 @@ function createValueArbitrary({ name, type, enumValues, reference }) {
   if (reference) return fc.nat();
   if (enumValues) return fc.constantFrom(...enumValues);
   if (type === 'boolean') return fc.constantFrom(0, 1);
+  if (isTimestampColumn(name))
+    return fc.date({ min: LAST_DATE, max: new Date(max), noInvalidDate: true }).map(Number);
   if (type === 'integer') return fc.bigInt({ min: BigInt(min), max: BigInt(max) }).map(Number);
   if (type === 'real') return fc.double({ min, max, noNaN: true }).map((value) => value + 0);
   return TEXT_ARBITRARIES[name] ?? freeTextArbitrary;
@@ -114,4 +119,16 @@ test('the rows that the running app writes during a walk pass validation', async
   const expected = await readAllRows(phone);
   expect(expected.route_points).not.toEqual([]);
   expect((await readAllRows(target.phone)).route_points).toEqual(expected.route_points);
+});
+
+test('the rows that the app writes after a clock reset to 1970 pass validation', async () => {
+  setTimeZone('Europe/Berlin');
+  const phone = await createTestPhone({ now: '1970-01-01T01:05' });
+  const runtime = await startRuntime(phone);
+  await runtime.stop();
+  const target = await createIdleRuntime();
+
+  await restoreContent(target, await backUpToText({ phone, runtime }));
+
+  expect((await readAllRows(target.phone)).daily_activity).toHaveLength(1);
 });

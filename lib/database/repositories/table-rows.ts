@@ -2,7 +2,7 @@ import { getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { StoredRow } from '@/domain/backup/backup-format';
-import { memoizeByKey } from '@/domain/format/memoize';
+import { memoizeByKey } from '@/domain/memoize';
 
 import type { Session } from '../database';
 
