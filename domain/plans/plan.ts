@@ -37,10 +37,6 @@ export interface PlanDay {
   segments: Segment[];
 }
 
-export interface PlanDayWithLevel extends PlanDay {
-  level: PlanLevel;
-}
-
 /** What the user chooses for a new plan. */
 export interface PlanChoice {
   goal: PlanGoal;

@@ -1,6 +1,6 @@
 import { and, desc, eq, getTableColumns, inArray, lt, max, type SQL } from 'drizzle-orm';
 
-import type { Plan, PlanDay, PlanDayWithLevel, PlanSummary } from '@/domain/plans/plan';
+import type { Plan, PlanDay, PlanSummary } from '@/domain/plans/plan';
 
 import type { Session } from '../database';
 import { planDays, plans, segments } from '../schema/plans';
@@ -9,15 +9,9 @@ import { walks } from '../schema/walks';
 /** The tables that hold a plan, for the `tables` of a query. */
 export const PLAN_TABLES = [plans, planDays, segments];
 
-/** Returns the day with its segments in order and the level of its plan. */
-export async function findPlanDay(
-  session: Session,
-  planDayId: string,
-): Promise<PlanDayWithLevel | null> {
+export async function findPlanDay(session: Session, planDayId: string): Promise<PlanDay | null> {
   const [day] = await listDays(session, eq(planDays.id, planDayId));
-  if (!day) return null;
-  const plan = await session.select().from(plans).where(eq(plans.id, day.planId)).get();
-  return plan ? { ...day, level: plan.level } : null;
+  return day ?? null;
 }
 
 /** Returns the plan with the highest week index, which is either active or completed. */
