@@ -1,22 +1,13 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- Each branch loads modules that crash on the other platform. */
+// The dev entry point in the browser. A phone's is index.native.tsx.
 import '@expo/metro-runtime';
 
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { registerRootComponent } from 'expo';
-import { Platform } from 'react-native';
 
-import type { DevEnvironment } from './dev-environment';
-
-function registerApp(environment: DevEnvironment): void {
+/* eslint-disable @typescript-eslint/no-require-imports -- Skia must load before any chart module is evaluated. */
+void LoadSkiaWeb({ locateFile: () => '/canvaskit.wasm' }).then(() => {
+  const { createBrowserEnvironment } = require('./browser/create-browser-environment');
   const { DevRoot } = require('./dev-root');
+  const environment = createBrowserEnvironment();
   registerRootComponent(() => <DevRoot environment={environment} />);
-}
-
-if (Platform.OS === 'web') {
-  // Skia must be loaded before any module that draws a chart is evaluated.
-  const { LoadSkiaWeb } = require('@shopify/react-native-skia/lib/module/web');
-  LoadSkiaWeb({ locateFile: () => '/canvaskit.wasm' }).then(() =>
-    registerApp(require('./browser/create-browser-environment').createBrowserEnvironment()),
-  );
-} else {
-  registerApp(require('./create-phone-environment').createPhoneEnvironment());
-}
+});
