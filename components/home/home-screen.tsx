@@ -19,13 +19,14 @@ import { WeekStrip } from './sections/week-strip';
 import { useHomeScreen } from './use-home-screen';
 
 export function HomeScreen(): ReactElement {
-  const { date, metric, isLoading, isEmpty, needsFirstPlan, showNextMetric } = useHomeScreen();
+  const { date, metric, isLoading, isEmpty, hasFigures, needsFirstPlan, showNextMetric } =
+    useHomeScreen();
 
   return (
     <>
       <Screen header={<HomeHeader date={date} />}>
         {isLoading ? <GoalRingSkeleton /> : <GoalRing metric={metric} onPress={showNextMetric} />}
-        {!isEmpty && !isLoading && <SecondaryFigures ringMetric={metric} />}
+        {hasFigures && <SecondaryFigures ringMetric={metric} />}
         <TrackingNotice />
         {isEmpty && <FirstPlanCard title="0 steps today" />}
         <WeekStrip date={date} metric={metric} />

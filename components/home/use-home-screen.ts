@@ -14,6 +14,8 @@ interface HomeScreenState {
   isLoading: boolean;
   /** True with neither a plan nor any step today. */
   isEmpty: boolean;
+  /** False until the screen is known not to be empty. */
+  hasFigures: boolean;
   needsFirstPlan: boolean;
   showNextMetric(): void;
 }
@@ -24,13 +26,15 @@ export function useHomeScreen(): HomeScreenState {
   const localDate = useToday();
   const date = useTodayActivity((today) => today.date);
   const hasSteps = useTodayActivity((today) => today.steps > 0);
-  const needsFirstPlan = useHasPlan() === false;
+  const hasPlan = useHasPlan();
+  const needsFirstPlan = hasPlan === false;
 
   return {
     date: date ?? localDate,
     metric,
     isLoading: date === undefined,
     isEmpty: needsFirstPlan && hasSteps === false,
+    hasFigures: date !== undefined && Boolean(hasSteps || hasPlan),
     needsFirstPlan,
     showNextMetric() {
       haptics.play('selection');

@@ -27,6 +27,7 @@ export function HeightField({ control, units, autoFocus }: HeightFieldProps): Re
       value: value[part],
       onChangeText: (text) => onChange({ ...value, [part]: text }),
       onBlur,
+      isInvalid: error !== undefined,
       inputMode: part === 'feet' ? 'numeric' : 'decimal',
     };
   }

@@ -11,7 +11,6 @@ export function WaterReminderCard(): ReactElement {
   const query = useReminderSettings();
   return (
     <>
-      <PermissionNotice />
       <QueryState
         query={query}
         skeleton={<Skeleton height={64} />}
@@ -20,6 +19,7 @@ export function WaterReminderCard(): ReactElement {
       >
         {({ water }) => <ReminderCard reminder={water} variant="standalone" />}
       </QueryState>
+      <PermissionNotice />
     </>
   );
 }

@@ -16,6 +16,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'multilin
   /** A muted note below the field. `error` replaces it. */
   hint?: string;
   error?: string;
+  /** Draws the error border, also for a message that is shown elsewhere. */
+  isInvalid?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -25,6 +27,7 @@ export function TextField({
   unit,
   hint,
   error,
+  isInvalid = Boolean(error),
   onFocus,
   onBlur,
   ...inputProps
@@ -38,7 +41,7 @@ export function TextField({
       <FieldLabel label={label} />
       <View
         className="flex-row items-center rounded-field border-2 bg-surface"
-        style={{ borderColor: error ? colors.danger : idleBorderColor }}
+        style={{ borderColor: isInvalid ? colors.danger : idleBorderColor }}
       >
         <TextInput
           aria-label={label}

@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import { expo } from '@/app.json';
-import { readPhoneLocale } from '@/lib/device/phone-locale';
 import { openSqliteConnection } from '@/lib/device/sqlite-connection';
 import { createRuntimeLoader } from '@/lib/runtime/runtime';
 
@@ -13,6 +12,7 @@ import { createSimulatedPhone } from '../simulated/simulated-phone';
 import { FakeAdBanner } from '../store/fake-ad-banner';
 import { createBrowserFiles } from './browser-files';
 import { BrowserTimePicker } from './browser-time-picker';
+import { readBrowserLocale } from './read-browser-locale';
 import { exposeAutomation } from './expose-automation';
 import { persistStates } from './persist-states';
 
@@ -38,7 +38,7 @@ export function createBrowserEnvironment(): DevEnvironment {
     openDatabase: async () => databaseFaults.wrapConnection(await openSqliteConnection()),
     createId: randomUUID,
     appVersion: expo.version,
-    locale: readPhoneLocale(),
+    locale: readBrowserLocale(),
     storage: AsyncStorage,
     planGenerator: planServer.planGenerator,
     files: createBrowserFiles(),

@@ -10,7 +10,7 @@ import { useAction } from '@/hooks/use-action';
 import { useFormatter } from '@/hooks/use-formatter';
 import { updateProfile } from '@/lib/database/repositories/profile';
 
-import { StreakChip } from './streak-chip';
+import { StreakButton } from './streak-button';
 
 export function HomeHeader({ date }: { date: DateKey }): ReactElement {
   const { formatLongDate } = useFormatter();
@@ -26,7 +26,7 @@ export function HomeHeader({ date }: { date: DateKey }): ReactElement {
       eyebrow={formatLongDate(date)}
       actions={
         <>
-          <StreakChip date={date} />
+          <StreakButton date={date} />
           <IconButton
             icon={trackingPaused ? 'play' : 'pause'}
             label={trackingPaused ? 'Resume tracking' : 'Pause tracking'}

@@ -13,7 +13,7 @@ import { useTodayActivity } from '@/hooks/use-today-activity';
 import { countStreakBefore } from '@/lib/database/repositories/streaks';
 import { dailyActivity } from '@/lib/database/schema/activity';
 
-export function StreakChip({ date }: { date: DateKey }): ReactElement | null {
+export function StreakButton({ date }: { date: DateKey }): ReactElement | null {
   const { formatCount, formatNumber } = useFormatter();
   const isNarrow = useIsNarrowWindow();
   const isLargeText = useIsLargeText();
