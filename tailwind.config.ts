@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import type { Config } from 'tailwindcss';
 
 import { getColorVariableName, PALETTES, RADII, SPACING } from './lib/theme';
@@ -15,10 +17,9 @@ function convertToPixels(lengths: Record<string, number>): Record<string, string
 
 export default {
   // A glob that starts with braces would make Tailwind watch the whole repository.
-  content: {
-    relative: true,
-    files: ['./components/**/*.tsx', './contexts/*.tsx', './dev/*/*.tsx'],
-  },
+  content: ['components/**/*.tsx', 'contexts/*.tsx', 'dev/*/*.tsx'].map((pattern) =>
+    path.join(__dirname, pattern),
+  ),
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset has no module types.
   presets: [require('nativewind/preset')],
   darkMode: 'class',
