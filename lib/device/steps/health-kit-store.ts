@@ -51,7 +51,8 @@ async function getStepHistory(range: TimeRange, bucketMs: number): Promise<StepB
     STEP_COUNT,
     ['cumulativeSum'],
     new Date(range.startMs),
-    { minute: bucketMs / MINUTE_MS },
+    // The library truncates to whole minutes, and HealthKit raises an exception for an interval of 0.
+    { minute: Math.ceil(bucketMs / MINUTE_MS) },
     await prepareQuery(range),
   );
   // HealthKit splits a sample among intervals in fractions. Rounding the running sum keeps the total.

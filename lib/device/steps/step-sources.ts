@@ -13,7 +13,8 @@ export interface StepSource {
   requestPermission(): Promise<PermissionState>;
   /**
    * Splits `range` into buckets of `bucketMs` from its start; the last may be shorter. Buckets
-   * without steps may be omitted. Rejects when the history cannot be read.
+   * without steps may be omitted. `bucketMs` is whole minutes, or the duration of `range`. Rejects
+   * when the history cannot be read.
    */
   getStepHistory(range: TimeRange, bucketMs: number): Promise<StepBucket[]>;
 }

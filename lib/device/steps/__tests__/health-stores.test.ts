@@ -97,6 +97,16 @@ describe('HealthKit', () => {
     );
   });
 
+  test.each([
+    [40, 1],
+    [90_000, 2],
+  ])('a bucket of %i ms is queried as %i whole minutes', async (bucketMs, minute) => {
+    HealthKit.queryStatisticsCollectionForQuantity.mockResolvedValue([]);
+    await store.getStepHistory({ startMs: DAY.startMs, endMs: DAY.startMs + bucketMs }, bucketMs);
+    const [, , , interval] = HealthKit.queryStatisticsCollectionForQuantity.mock.lastCall;
+    expect(interval).toEqual({ minute });
+  });
+
   test('drops the share of a sample that lies outside the range', async () => {
     const intervals = [-1, 0, 24].map((hourIndex) => createInterval(hourIndex, 30));
     HealthKit.queryStatisticsCollectionForQuantity.mockResolvedValue(intervals);
