@@ -2,7 +2,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const simpleImportSort = require('eslint-plugin-simple-import-sort');
 
-const TEST_FILES = ['test/**', 'e2e/**', '**/__tests__/**'];
+const TEST_FILES = ['test/**', 'e2e/**', 'benchmarks/app/**', '**/__tests__/**'];
 const NON_PRODUCTION_DIRECTORIES = ['dev', 'test', 'e2e', 'benchmarks', 'scripts'];
 /** From outermost to innermost. A layer imports only the layers after it. */
 const LAYERS = ['app', 'components', 'hooks', 'contexts', 'lib', 'domain'];
