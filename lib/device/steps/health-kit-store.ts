@@ -51,7 +51,7 @@ async function getStepHistory(range: TimeRange, bucketMs: number): Promise<StepB
     STEP_COUNT,
     ['cumulativeSum'],
     new Date(range.startMs),
-    // The library truncates to whole minutes, and HealthKit raises an exception for an interval of 0.
+    // The library truncates to whole minutes, which would give a short bucket an interval of 0.
     { minute: Math.ceil(bucketMs / MINUTE_MS) },
     await prepareQuery(range),
   );

@@ -11,6 +11,7 @@ import type { AppLifecycle } from '../system';
 export class PedometerStream {
   private readonly increments = new Emitter<number>();
   private nativeSubscription: Pedometer.Subscription | null = null;
+  private hasReportedSteps = false;
   private unwatchForeground: Unsubscribe | undefined;
 
   /** `initialCount` is what the platform's first event reports before any step. */
@@ -20,8 +21,8 @@ export class PedometerStream {
   ) {}
 
   watchSteps(listener: (stepCount: number) => void): Unsubscribe {
-    // The next event of a running subscription can include steps from before this call.
-    let skipsNextEvent = this.nativeSubscription !== null;
+    // Once a subscription is reporting, its next event can include steps from before this call.
+    let skipsNextEvent = this.hasReportedSteps;
     const unsubscribe = this.increments.subscribe((stepCount) => {
       if (!skipsNextEvent && stepCount > 0) listener(stepCount);
       skipsNextEvent = false;
@@ -44,6 +45,7 @@ export class PedometerStream {
     } else {
       this.nativeSubscription?.remove();
       this.nativeSubscription = null;
+      this.hasReportedSteps = false;
     }
   }
 
@@ -52,6 +54,7 @@ export class PedometerStream {
     return Pedometer.watchStepCount(({ steps }) => {
       const increment = Math.max(0, steps - reportedCount);
       reportedCount += increment;
+      this.hasReportedSteps ||= increment > 0;
       this.increments.emit(increment);
     });
   }

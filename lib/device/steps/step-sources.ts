@@ -25,8 +25,8 @@ export interface StepSensor extends StepSource {
   readonly historyDayCount: number;
   /**
    * Calls `listener` with the steps taken since its previous call. Call it only with permission.
-   * No event includes steps from before the subscription. Events stop in the background, and the
-   * first one afterwards may include the missed steps.
+   * No event includes steps from before the subscription. Events stop in the background, and
+   * never include the steps taken there.
    */
   watchSteps(listener: (stepCount: number) => void): Unsubscribe;
 }

@@ -107,9 +107,20 @@ describe('live steps', () => {
 
   test('a later listener skips the event that can hold earlier steps', () => {
     const first = collectSteps();
+    emitNativeCount(1);
     const second = collectSteps();
     [5, 8].forEach(emitNativeCount);
-    expect([first.stepCounts, second.stepCounts]).toEqual([[5, 3], [3]]);
+    expect([first.stepCounts, second.stepCounts]).toEqual([[1, 4, 3], [3]]);
+  });
+
+  test('a listener that subscribes before the first event after an unlock receives it', () => {
+    collectSteps();
+    emitNativeCount(50);
+    lifecycle.setForeground(false);
+    lifecycle.setForeground(true);
+    const { stepCounts } = collectSteps();
+    emitNativeCount(12);
+    expect(stepCounts).toEqual([12]);
   });
 
   test('the native subscription closes in the background and restarts from zero', () => {
