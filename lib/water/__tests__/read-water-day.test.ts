@@ -3,9 +3,10 @@ import { createEmptyDay } from '@/domain/activity/day';
 import { getLocalDayRange } from '@/domain/date-keys';
 import { openTestDatabase } from '@/test/test-phone';
 
-import { saveDay } from '../days';
-import { insertProfile } from '../profile';
-import { getWaterGoalMl, listWaterEntries, upsertWaterEntry } from '../water';
+import { saveDay } from '../../database/repositories/days';
+import { insertProfile } from '../../database/repositories/profile';
+import { upsertWaterEntry } from '../../database/repositories/water';
+import { readWaterDay } from '../read-water-day';
 
 test.each([
   ['a stored day has its own goal', '2027-01-08', 1800],
@@ -22,9 +23,7 @@ test.each([
     }
   });
 
-  const goalMl = await database.read((session) =>
-    getWaterGoalMl(session, queriedDate, '2027-01-10'),
-  );
+  const { goalMl } = await database.read((session) => readWaterDay(session, queriedDate));
 
   expect(goalMl).toBe(expectedMl);
 });
@@ -32,12 +31,13 @@ test.each([
 test('entries with the same time are listed with the latest insert first', async () => {
   const database = await openTestDatabase();
   await database.write(async (session) => {
+    await insertProfile(session, SAMPLE_PROFILE);
     for (const id of ['b', 'c', 'a']) {
       await upsertWaterEntry(session, { id, atMs: 0, date: '2027-01-10', ml: 250 });
     }
   });
 
-  const entries = await database.read((session) => listWaterEntries(session, '2027-01-10'));
+  const { entries } = await database.read((session) => readWaterDay(session, '2027-01-10'));
 
   expect(entries.map(({ id }) => id)).toEqual(['a', 'c', 'b']);
 });
