@@ -7,7 +7,7 @@ import { useServices } from '@/contexts/runtime-context';
 import { describeGoal } from '@/domain/format/describe-goal';
 import { createFormatter } from '@/domain/format/formatter';
 import { getFieldUnit } from '@/domain/input/fields';
-import { getAdjacentGoal, GOAL_METRICS, type GoalField } from '@/domain/input/goal-fields';
+import { getAdjacentGoal, type GoalField,METRIC_BY_GOAL_FIELD } from '@/domain/input/goal-fields';
 import { INPUT_LIMITS } from '@/domain/input/limits';
 import type { UnitSystem } from '@/domain/locale';
 import type { BodyMeasurements } from '@/domain/profile';
@@ -37,7 +37,7 @@ export function GoalStepper<Text extends FieldValues, Output>({
   const rules = useInputRules(units);
   const { field, fieldState } = useController({ control, name });
   const [isTyping, setIsTyping] = useState(false);
-  const metric = GOAL_METRICS[goalField];
+  const metric = METRIC_BY_GOAL_FIELD[goalField];
   const parsed = rules.parseField(goalField, field.value);
   const value = 'value' in parsed ? parsed.value : null;
   const unit = getFieldUnit(goalField, units);

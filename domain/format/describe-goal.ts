@@ -1,6 +1,6 @@
 import { computeDayTotals } from '@/domain/activity/day-totals';
 import type { Formatter } from '@/domain/format/formatter';
-import { GOAL_METRICS, type GoalField } from '@/domain/input/goal-fields';
+import { type GoalField,METRIC_BY_GOAL_FIELD } from '@/domain/input/goal-fields';
 import type { BodyMeasurements } from '@/domain/profile';
 import { listQuickAddAmountsMl, toDisplayValue } from '@/domain/units/conversions';
 
@@ -11,7 +11,7 @@ export function describeGoal(
   body: BodyMeasurements,
   formatter: Formatter,
 ): string {
-  const { unit } = formatter.formatMetricParts(GOAL_METRICS[field], storedValue);
+  const { unit } = formatter.formatMetricParts(METRIC_BY_GOAL_FIELD[field], storedValue);
   const oneStep = computeDayTotals(1, body);
   switch (field) {
     case 'stepGoal':

@@ -11,7 +11,7 @@ export type GoalField = (typeof GOAL_FIELDS)[number];
 export const DEFAULT_STEP_GOAL = 8000;
 export const DEFAULT_WATER_GOAL_ML = 2000;
 
-export const GOAL_METRICS: Record<GoalField, Metric> = {
+export const METRIC_BY_GOAL_FIELD: Record<GoalField, Metric> = {
   stepGoal: 'steps',
   distanceGoalM: 'distance',
   calorieGoal: 'calories',
@@ -33,7 +33,7 @@ export function getAdjacentGoal(
   direction: 1 | -1,
   units: UnitSystem,
 ): number {
-  const metric = GOAL_METRICS[field];
+  const metric = METRIC_BY_GOAL_FIELD[field];
   const increment = INCREMENTS[field][units];
   const position = toDisplayValue(metric, storedValue, units) / increment;
   const multiple = direction === 1 ? Math.floor(position) + 1 : Math.ceil(position) - 1;

@@ -87,7 +87,7 @@ function explainProgression(
   }
   return {
     title: `The top of level ${plan.level}`,
-    message: `${finished}. Your main sets stay at ${minutes}, at this level's quickest pace.`,
+    message: `${finished}. Your main sets stay at ${minutes}, at this level’s quickest pace.`,
   };
 }
 

@@ -1,9 +1,9 @@
 import type { Day, WalkTotals } from '../activity/day';
-import { getLocalDayRange } from '../date-keys';
 import { computeSum } from '../arrays';
+import { getLocalDayRange } from '../date-keys';
 import { clampToLimits } from '../input/limits';
 import { type DateKey, HOUR_MS, type TimeRange } from '../time';
-import { ACTIVITY_FIELDS, type HourValue, type SummedMetric } from './report';
+import { ACTIVITY_METRIC_KEYS, type HourValue, type SummedMetric } from './report';
 
 const HOURS_PER_DAY = 24;
 
@@ -44,7 +44,7 @@ export function distributeDayTotal(
   day: Day,
   hours: ActivityHour[],
 ): HourValue[] {
-  const total = day[ACTIVITY_FIELDS[metric].value];
+  const total = day[ACTIVITY_METRIC_KEYS[metric].valueKey];
   const parts = hours.map(({ startMs, endMs, steps, walks }) => ({
     startMs,
     endMs,

@@ -1,3 +1,4 @@
+import { GOAL_METRIC_KEYS } from '../activity/goal-metrics';
 import type { DatedWeight } from '../body/weight-entry';
 import type { Metric } from '../metrics';
 import type { DateKey, TimeRange } from '../time';
@@ -7,11 +8,9 @@ import type { DateRange, Period } from './periods';
 export type SummedMetric = Exclude<Metric, 'weight'>;
 
 /** The `Day` fields that hold each activity metric and its goal. */
-export const ACTIVITY_FIELDS = {
-  steps: { value: 'steps', goal: 'stepGoal' },
-  distance: { value: 'distanceM', goal: 'distanceGoalM' },
-  calories: { value: 'kcal', goal: 'calorieGoal' },
-  activeMinutes: { value: 'activeMin', goal: null },
+export const ACTIVITY_METRIC_KEYS = {
+  ...GOAL_METRIC_KEYS,
+  activeMinutes: { valueKey: 'activeMin', goalKey: null },
 } as const;
 
 /** One day of one metric, in storage units. */

@@ -22,7 +22,7 @@ import {
 
 /** A longer delay overflows `setTimeout`, which then fires at once. */
 const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
-const SYNC_FAILURE_MESSAGE = "Couldn't update your purchases. Nothing is lost.";
+const SYNC_FAILURE_MESSAGE = 'Couldn’t update your purchases. Nothing is lost.';
 
 /** `unsaved` means that a write failed; `restore` or the next sync completes the delivery. */
 export type PurchaseOutcome =

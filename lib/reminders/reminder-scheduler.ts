@@ -14,7 +14,7 @@ import { reconcileNotifications } from './reconcile-notifications';
 
 /** A changed step count alone reschedules at most this often. */
 const COUNT_INTERVAL_MS = 15 * MINUTE_MS;
-const FAILURE_MESSAGE = "Couldn't update your reminders.";
+const FAILURE_MESSAGE = 'Couldn’t update your reminders.';
 
 /** Serializes everything that the notifications depend on, except the step count. */
 function getStateKey(state: ReminderState | null): string {

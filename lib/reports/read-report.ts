@@ -8,7 +8,7 @@ import {
   shiftDate,
 } from '@/domain/reports/periods';
 import {
-  ACTIVITY_FIELDS,
+  ACTIVITY_METRIC_KEYS,
   type DayValue,
   type HourValue,
   type Report,
@@ -98,8 +98,12 @@ async function readDayValues(
       goal: waterGoalMl,
     }));
   }
-  const { value, goal } = ACTIVITY_FIELDS[metric];
-  return days.map((day) => ({ date: day.date, value: day[value], goal: goal && day[goal] }));
+  const { valueKey, goalKey } = ACTIVITY_METRIC_KEYS[metric];
+  return days.map((day) => ({
+    date: day.date,
+    value: day[valueKey],
+    goal: goalKey && day[goalKey],
+  }));
 }
 
 async function readWeightReport(

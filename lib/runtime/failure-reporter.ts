@@ -6,7 +6,7 @@ export interface Failure {
   retry(): void;
 }
 
-export const SAVE_FAILURE_MESSAGE = "Couldn't save. Your phone may be out of space.";
+export const SAVE_FAILURE_MESSAGE = 'Couldn’t save. Your phone may be out of space.';
 
 /** Holds the latest failed operation, which the app shows with a "Try again" action. */
 export class FailureReporter {

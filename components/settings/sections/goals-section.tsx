@@ -4,7 +4,7 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { METRIC_STYLES } from '@/components/ui/metric-styles';
 import { useProfile } from '@/contexts/profile-context';
-import { GOAL_FIELDS, GOAL_METRICS, type GoalField } from '@/domain/input/goal-fields';
+import { GOAL_FIELDS, type GoalField,METRIC_BY_GOAL_FIELD } from '@/domain/input/goal-fields';
 import { useEditor } from '@/hooks/use-editor';
 import { useFormatter } from '@/hooks/use-formatter';
 
@@ -19,14 +19,14 @@ export function GoalsSection(): ReactElement {
     <>
       <ListGroup title="Daily goals">
         {GOAL_FIELDS.map((field) => {
-          const { label, icon, color } = METRIC_STYLES[GOAL_METRICS[field]];
+          const { label, icon, color } = METRIC_STYLES[METRIC_BY_GOAL_FIELD[field]];
           return (
             <ListRow
               key={field}
               icon={icon}
               iconColor={color}
               title={label}
-              value={formatMetric(GOAL_METRICS[field], profile[field])}
+              value={formatMetric(METRIC_BY_GOAL_FIELD[field], profile[field])}
               onPress={() => editor.open(field)}
             />
           );

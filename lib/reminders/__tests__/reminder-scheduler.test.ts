@@ -216,7 +216,7 @@ it('reports a failed schedule call and succeeds on retry', async () => {
   jest.spyOn(phone.reminders, 'schedule').mockRejectedValueOnce(new Error('Failed to schedule'));
   await writeData((session) => updateReminder(session, 'walk', { enabled: true }));
   const { failure } = runtime.failures.store.getState();
-  expect(failure.message).toBe("Couldn't update your reminders.");
+  expect(failure.message).toBe('Couldn’t update your reminders.');
   failure.retry();
   await jest.advanceTimersByTimeAsync(0);
   expect(listPending()).toHaveLength(1);
