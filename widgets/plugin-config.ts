@@ -1,15 +1,12 @@
-// CommonJS, because Expo does not transpile the modules that the app config imports.
-
 /** Identifies the widget on both platforms. It is also the name of the generated native class. */
-const WIDGET_NAME = 'TodayWidget';
+export const WIDGET_NAME = 'TodayWidget';
 const DISPLAY_NAME = 'Today’s steps';
 const DESCRIPTION = 'See how close you are to your daily goal.';
 const FONT_DIRECTORY = './node_modules/@expo-google-fonts/manrope';
 /** The shortest period that Android allows. Each update redraws the stored snapshot. */
 const ANDROID_UPDATE_PERIOD_MS = 30 * 60 * 1000;
 
-/** @type {[string, object][]} */
-const WIDGET_PLUGINS = [
+export const WIDGET_PLUGINS: [string, object][] = [
   [
     'expo-widgets',
     {
@@ -47,5 +44,3 @@ const WIDGET_PLUGINS = [
     },
   ],
 ];
-
-module.exports = { WIDGET_NAME, WIDGET_PLUGINS };
