@@ -56,7 +56,11 @@ interface WalkOutline {
 export function buildSampleWalks({ nowMs, dayCount }: SampleOptions, plans: Plan[]): SampleWalk[] {
   const freeWalks = FREE_WALKS.map(({ minuteCount, ...walk }) => ({
     ...walk,
-    legs: [{ durationSec: minuteCount * 60, ...GAITS[walk.type] }],
+    legs: Array.from({ length: minuteCount }, (_, minute) => {
+      const { speedMps, stepsPerMinute } = GAITS[walk.type];
+      const speedFactor = 1 + 0.08 * Math.sin(minute / 6 + walk.daysAgo);
+      return { durationSec: 60, speedMps: speedFactor * speedMps, stepsPerMinute };
+    }),
   }));
   const sessions = plans.flatMap(({ createdAtMs, days }) => {
     const planAgeDays = Math.round((nowMs - createdAtMs) / (24 * HOUR_MS));

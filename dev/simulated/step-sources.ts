@@ -28,7 +28,7 @@ class SimulatedStepSource extends SimulatedPermission {
   }
 }
 
-/** Sends no events in the background, then one that includes the missed steps, as iOS can. */
+/** Steps taken in the background reach only the history, as with the phone's adapter. */
 export class SimulatedStepSensor extends SimulatedStepSource implements StepSensor {
   readonly historyDayCount = 7;
   readonly liveSteps = new Emitter<number>();
@@ -43,12 +43,8 @@ export class SimulatedStepSensor extends SimulatedStepSource implements StepSens
 
   watchSteps(listener: (stepCount: number) => void): Unsubscribe {
     this.subscribedAtMs = this.clock.now();
-    let undeliveredStepCount = 0;
     return this.liveSteps.subscribe((stepCount) => {
-      undeliveredStepCount += stepCount;
-      if (!this.lifecycle.isForeground() || this.state.current !== 'granted') return;
-      listener(undeliveredStepCount);
-      undeliveredStepCount = 0;
+      if (this.lifecycle.isForeground() && this.state.current === 'granted') listener(stepCount);
     });
   }
 

@@ -57,11 +57,20 @@ export function isCleanTrack(fixes: readonly RouteFix[]): boolean {
  * quartile. A walker holds a pace or stops, so a brief burst above it is the position drifting.
  */
 export function measureSustainedShare(fixes: readonly RouteFix[]): number {
-  const speeds = fixes.flatMap((from) => {
+  const speedsMps = listSpeedsMps(fixes);
+  const maxMps = computeQuantile(speedsMps, UPPER_QUARTILE);
+  if (maxMps === 0) return 1;
+  return computeSum(speedsMps.map((speed) => Math.min(speed, maxMps))) / computeSum(speedsMps);
+}
+
+/** Returns the speed that `fixes` keep or exceed for a quarter of their time. */
+export function measureSustainedSpeedMps(fixes: readonly RouteFix[]): number {
+  return computeQuantile(listSpeedsMps(fixes), UPPER_QUARTILE);
+}
+
+function listSpeedsMps(fixes: readonly RouteFix[]): number[] {
+  return fixes.flatMap((from) => {
     const to = fixes.find((fix) => fix.timestampMs - from.timestampMs >= SPEED_SPAN_MS);
-    return to ? measureHaversineM(from, to) / (to.timestampMs - from.timestampMs) : [];
+    return to ? (1000 * measureHaversineM(from, to)) / (to.timestampMs - from.timestampMs) : [];
   });
-  const maxSpeed = computeQuantile(speeds, UPPER_QUARTILE);
-  if (maxSpeed === 0) return 1;
-  return computeSum(speeds.map((speed) => Math.min(speed, maxSpeed))) / computeSum(speeds);
 }

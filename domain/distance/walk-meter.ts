@@ -1,5 +1,5 @@
+import type { TimeRange } from '../time';
 import { FixFilter } from './fix-filter';
-import { measureWalk } from './measure-walk';
 import { measureRecentPace, PACE_WINDOW_MS, type RecentPace, UNKNOWN_PACE } from './recent-pace';
 import { StepTimeline } from './step-timeline';
 import { selectStride, type Stride, type StrideSource } from './stride';
@@ -7,8 +7,11 @@ import type { GpsFix, RouteFix, StepInterval, WalkerProfile, WalkRecord } from '
 import { measureWindowM, sampleStrideM } from './window-distance';
 import { replayRecord, sortRecord, type WalkWindow, WindowSplitter } from './window-splitter';
 
-/** The live stride is the median of the latest samples only, which bounds its cost. */
-const MAX_STRIDE_SAMPLE_COUNT = 30;
+interface MeasuredWindow extends WalkWindow {
+  strideSampleM: number | null;
+  /** The distance from the start of the walk to the end of the window. */
+  totalM: number;
+}
 
 export interface LiveReading extends RecentPace {
   /** Never lower than in an earlier reading. */
@@ -31,14 +34,13 @@ export interface RestoreState {
  */
 export class WalkMeter {
   private readonly filter = new FixFilter();
-  private readonly splitter = new WindowSplitter((window) => this.addWindow(window));
+  private readonly splitter = new WindowSplitter((window) => this.pendingWindows.push(window));
   private timeline = new StepTimeline();
-  private strideSamplesM: number[] = [];
+  private readonly measuredWindows: MeasuredWindow[] = [];
+  /** Closed windows that the next reading will measure. */
+  private readonly pendingWindows: WalkWindow[] = [];
   private stride: Stride;
-  private closedDistanceM = 0;
   private displayedDistanceM = 0;
-  /** True while `restore` replays the windows, whose distance it measures afterwards. */
-  private isReplaying = false;
   /** The time of the last start or resume; null while paused. */
   private activeSinceMs: number | null = null;
   /** The fixes of the current section that can still fall in the pace window. */
@@ -48,10 +50,7 @@ export class WalkMeter {
     this.stride = selectStride([], profile);
   }
 
-  /**
-   * Rebuilds a meter from stored inputs: after a process kill, or after the step history filled
-   * in a past period. The cost is linear in the walk's length.
-   */
+  /** Rebuilds a meter from stored inputs after a process kill, at a cost linear in their length. */
   static restore(record: WalkRecord, profile: WalkerProfile, state: RestoreState): WalkMeter {
     const meter = new WalkMeter(profile);
     meter.displayedDistanceM = state.minDistanceM;
@@ -60,9 +59,7 @@ export class WalkMeter {
     const lastInterval = sortedRecord.activeIntervals.at(-1);
     if (!lastInterval) return meter;
 
-    meter.isReplaying = true;
     replayRecord(sortedRecord, meter.splitter);
-    meter.isReplaying = false;
     meter.activeSinceMs = lastInterval.startMs;
     if (lastInterval.isMapOn) meter.filter.enable(lastInterval.startMs);
     const lastFix = sortedRecord.fixes.at(-1);
@@ -73,10 +70,7 @@ export class WalkMeter {
         fix.timestampMs >= lastInterval.endMs - PACE_WINDOW_MS,
     );
     if (!state.isRecording) meter.endInterval(lastInterval.endMs);
-
-    // The stride of the whole walk measures early windows better than the one known at the time.
-    const openDistanceM = meter.measureOpenWindowsM(lastInterval.endMs);
-    meter.closedDistanceM = measureWalk(record, profile).distanceM - openDistanceM;
+    meter.measurePendingWindows(meter.splitter.getOpenWindows(lastInterval.endMs));
     return meter;
   }
 
@@ -114,15 +108,28 @@ export class WalkMeter {
   /**
    * Adds the steps since the previous interval; `endMs` must be later than `startMs`. While the
    * sensor is live, call it every few seconds, with `steps: 0` too. While the phone is locked or
-   * motion access is denied, do not call it. For steps of an earlier period, use `restore`.
+   * motion access is denied, do not call it. For steps of an earlier period, use `replaceSteps`.
    */
   addSteps(interval: StepInterval): void {
     this.timeline.addInterval(interval);
   }
 
+  /** Replaces all steps, and measures again only the windows that end after `changedSinceMs`. */
+  replaceSteps(intervals: readonly StepInterval[], changedSinceMs: number): void {
+    this.timeline = new StepTimeline(intervals);
+    const keptCount =
+      this.measuredWindows.findLastIndex(({ endMs }) => endMs <= changedSinceMs) + 1;
+    this.pendingWindows.unshift(...this.measuredWindows.splice(keptCount));
+  }
+
+  countSteps(range: TimeRange): number {
+    return this.timeline.countSteps(range).steps;
+  }
+
   /** Returns the live figures at `nowMs`. The meter needs no other timer event. */
   takeReading(nowMs: number): LiveReading {
-    const distanceM = this.closedDistanceM + this.measureOpenWindowsM(nowMs);
+    if (this.pendingWindows.length > 0) this.measurePendingWindows();
+    const distanceM = this.getMeasuredDistanceM() + this.measureOpenWindowsM(nowMs);
     this.displayedDistanceM = Math.max(this.displayedDistanceM, distanceM);
     return {
       ...this.measurePace(nowMs),
@@ -144,13 +151,25 @@ export class WalkMeter {
       .reduce((sumM, window) => sumM + measureWindowM(window, this.timeline, this.stride), 0);
   }
 
-  private addWindow(window: WalkWindow): void {
-    const sampleM = sampleStrideM(window, this.timeline);
-    if (sampleM !== null) {
-      this.strideSamplesM = [...this.strideSamplesM, sampleM].slice(-MAX_STRIDE_SAMPLE_COUNT);
-      this.stride = selectStride(this.strideSamplesM, this.profile);
+  private getMeasuredDistanceM(): number {
+    return this.measuredWindows.at(-1)?.totalM ?? 0;
+  }
+
+  /** Updates the stride first, from every closed window and from `openWindows`. */
+  private measurePendingWindows(openWindows: readonly WalkWindow[] = []): void {
+    const sampledWindows = this.pendingWindows.splice(0).map((window) => ({
+      ...window,
+      strideSampleM: sampleStrideM(window, this.timeline),
+    }));
+    const samplesM = [
+      ...[...this.measuredWindows, ...sampledWindows].map((window) => window.strideSampleM),
+      ...openWindows.map((window) => sampleStrideM(window, this.timeline)),
+    ].filter((sampleM) => sampleM !== null);
+    this.stride = selectStride(samplesM, this.profile);
+    for (const window of sampledWindows) {
+      const totalM =
+        this.getMeasuredDistanceM() + measureWindowM(window, this.timeline, this.stride);
+      this.measuredWindows.push({ ...window, totalM });
     }
-    if (this.isReplaying) return;
-    this.closedDistanceM += measureWindowM(window, this.timeline, this.stride);
   }
 }

@@ -1,7 +1,12 @@
 import { measureDisplacementM, measurePathM } from './geometry';
 import type { StepTimeline } from './step-timeline';
 import type { Stride } from './stride';
-import { isCleanTrack, isStraightTrack, measureFilteredPathM } from './track-shape';
+import {
+  isCleanTrack,
+  isStraightTrack,
+  measureFilteredPathM,
+  measureSustainedSpeedMps,
+} from './track-shape';
 import type { RouteFix } from './types';
 import { type WalkWindow, WINDOW_MS } from './window-splitter';
 
@@ -15,6 +20,8 @@ const STRAIGHT_RATIO = { min: 0.5, max: 1.4 };
 const WINDING_RATIO = { min: 1, max: 1.25 };
 /** A sample outside this range comes from a vehicle or a sensor fault, not from a human step. */
 const PLAUSIBLE_STRIDE_M = { min: 0.25, max: 2.5 };
+/** 20 km/h, which is above the speed limit of powered wheelchairs. */
+const MIN_VEHICLE_SPEED_MPS = 5.5;
 
 /**
  * Returns the distance travelled in `window`. These are all the rules, in order of precedence.
@@ -30,10 +37,11 @@ export function measureWindowM(
   if (fixes.length === 0) return timeline.countSteps(window).steps * stride.lengthM;
 
   const filteredPathM = measureFilteredPathM(fixes);
+  const steps = timeline.estimateSteps(window);
+  if (steps !== null && isVehicleTravel(fixes, filteredPathM, steps)) return steps * stride.lengthM;
   if (filteredPathM > 0 && isCleanTrack(fixes)) return measurePathM(fixes);
 
   const pathM = filteredPathM * pathShare;
-  const steps = timeline.estimateSteps(window);
   if (steps === null) return pathM;
 
   const stepDistanceM = steps * stride.lengthM;
@@ -55,6 +63,14 @@ export function sampleStrideM(window: WalkWindow, timeline: StepTimeline): numbe
   if (!isStraightTrack(fixes, measureFilteredPathM(fixes))) return null;
   const strideM = measureDisplacementM(fixes) / steps;
   return strideM >= PLAUSIBLE_STRIDE_M.min && strideM <= PLAUSIBLE_STRIDE_M.max ? strideM : null;
+}
+
+/** Tells whether `fixes` are too fast for a wheelchair, with too few `steps` for a runner. */
+function isVehicleTravel(fixes: readonly RouteFix[], pathM: number, steps: number): boolean {
+  return (
+    pathM > steps * PLAUSIBLE_STRIDE_M.max &&
+    measureSustainedSpeedMps(fixes) > MIN_VEHICLE_SPEED_MPS
+  );
 }
 
 /**

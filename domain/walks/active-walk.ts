@@ -1,6 +1,5 @@
 import { computeSum } from '../arrays';
 import { DisplayRoute, type RouteSections } from '../distance/display-route';
-import { StepTimeline } from '../distance/step-timeline';
 import type { GpsFix, StepInterval, WalkerProfile } from '../distance/types';
 import { type LiveReading, WalkMeter } from '../distance/walk-meter';
 import { MINUTE_MS, SECOND_MS } from '../time';
@@ -31,6 +30,8 @@ export class ActiveWalk {
   /** The distance last displayed. */
   liveDistanceM: number;
   private nowMs: number;
+  /** How far the clock was set back during the walk, whose own time never moves backwards. */
+  private clockOffsetMs = 0;
   private meter: WalkMeter;
   private stepCount: number;
   private readonly displayRoute: DisplayRoute;
@@ -49,9 +50,10 @@ export class ActiveWalk {
     this.stepCount = this.countSteps();
   }
 
-  /** Moves the walk's time to `timestampMs`, never backwards, and returns that time. */
+  /** Moves the walk's time on to the clock's `timestampMs`, and returns the walk's time. */
   advanceTo(timestampMs: number): number {
-    this.nowMs = Math.max(this.nowMs, timestampMs);
+    this.clockOffsetMs = Math.max(this.clockOffsetMs, this.nowMs - timestampMs);
+    this.nowMs = timestampMs + this.clockOffsetMs;
     const interval = this.log.activeIntervals.at(-1);
     if (this.isRecording && interval) interval.endMs = this.nowMs;
     return this.nowMs;
@@ -66,7 +68,7 @@ export class ActiveWalk {
   /** Reopens the last interval, so that the time since its end counts as active. */
   continueLastInterval(): void {
     this.isRecording = true;
-    this.remeasure();
+    this.meter = this.restoreMeter();
   }
 
   pause(): void {
@@ -83,6 +85,7 @@ export class ActiveWalk {
   /** Adds a batch of `fixes`, which can be unsorted and contain duplicates. */
   addFixes(fixes: readonly GpsFix[]): void {
     const sortedFixes = fixes
+      .map((fix) => ({ ...fix, timestampMs: fix.timestampMs + this.clockOffsetMs }))
       .filter((fix) => fix.timestampMs <= this.nowMs + MAX_CLOCK_SKEW_MS)
       .sort((first, second) => first.timestampMs - second.timestampMs);
     for (const fix of sortedFixes) {
@@ -108,16 +111,20 @@ export class ActiveWalk {
     this.stepCount += steps;
   }
 
+  /** `history` must keep the objects of its unchanged intervals, whose time is not remeasured. */
   setStepHistory(history: StepInterval[]): void {
-    if (history === this.log.steps.history) return;
+    const firstChange = history.find((bucket, index) => bucket !== this.log.steps.history[index]);
+    if (!firstChange) return;
     this.log.steps.history = history;
-    this.remeasure();
+    this.meter.replaceSteps(toWalkRecord(this.log).stepIntervals, firstChange.startMs);
+    this.stepCount = this.countSteps();
   }
 
   /** Appends `period`, which starts where the paused walk ends, as active time without a route. */
   addUnrecordedPeriod({ startMs, endMs, buckets }: UnrecordedPeriod): void {
     this.log.activeIntervals.push({ startMs, endMs, isMapOn: false });
-    this.advanceTo(endMs);
+    this.meter.startInterval(startMs, false);
+    this.meter.endInterval(endMs);
     this.setStepHistory([...this.log.steps.history, ...buckets]);
   }
 
@@ -145,19 +152,12 @@ export class ActiveWalk {
     this.meter.startInterval(nowMs, isMapOn);
   }
 
-  /** Recomputes the figures from the whole log, at a cost that is linear in its length. */
-  private remeasure(): void {
-    this.meter = this.restoreMeter();
-    this.stepCount = this.countSteps();
-  }
-
   private restoreMeter(): WalkMeter {
     const state = { isRecording: this.isRecording, minDistanceM: this.liveDistanceM };
     return WalkMeter.restore(toWalkRecord(this.log), this.walker, state);
   }
 
   private countSteps(): number {
-    const timeline = new StepTimeline(toWalkRecord(this.log).stepIntervals);
-    return computeSum(this.log.activeIntervals.map((range) => timeline.countSteps(range).steps));
+    return computeSum(this.log.activeIntervals.map((range) => this.meter.countSteps(range)));
   }
 }

@@ -1,6 +1,6 @@
+import { sumSteps } from '../activity/step-samples';
 import type { StepInterval } from '../distance/types';
 import { MINUTE_MS } from '../time';
-import { sumSteps } from './step-log';
 
 /** A wait at a crossing is shorter than this. A longer break ends the continuous stepping. */
 export const MAX_BREAK_MS = 3 * MINUTE_MS;

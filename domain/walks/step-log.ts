@@ -1,4 +1,4 @@
-import { computeSum } from '../arrays';
+import { sumSteps } from '../activity/step-samples';
 import { StepTimeline } from '../distance/step-timeline';
 import type { StepInterval } from '../distance/types';
 import { getOverlapMs, type TimeRange } from '../time';
@@ -12,10 +12,6 @@ export interface StepLog {
   live: StepInterval[];
   /** Read from the step history, for the periods that `live` does not cover. */
   history: StepInterval[];
-}
-
-export function sumSteps(intervals: readonly StepInterval[]): number {
-  return computeSum(intervals.map(({ steps }) => steps));
 }
 
 /** Returns the active periods whose steps only the step history can supply. */

@@ -4,7 +4,7 @@ import { addDaysToKey, listDateKeys, toDateKey } from '@/domain/date-keys';
 import { type DateKey, getOverlapMs, type TimeRange } from '@/domain/time';
 
 import type { Session } from '../database/database';
-import { findLatestDayBefore, listDays } from '../database/repositories/days';
+import { findFirstDayAfter, findLatestDayBefore, listDays } from '../database/repositories/days';
 import { getProfile } from '../database/repositories/profile';
 
 /**
@@ -17,11 +17,11 @@ export async function resolveDays(
   lastDate: DateKey,
 ): Promise<Day[]> {
   const profile = await getProfile(session);
-  const precedingDay = await findLatestDayBefore(session, firstDate);
   const storedDays = [
-    ...(precedingDay ? [precedingDay] : []),
-    ...(await listDays(session, firstDate, addDaysToKey(lastDate, MAX_ZONE_SHIFT_DAY_COUNT + 1))),
-  ];
+    await findLatestDayBefore(session, firstDate),
+    ...(await listDays(session, firstDate, lastDate)),
+    await findFirstDayAfter(session, lastDate),
+  ].filter((day) => day !== null);
   return listDateKeys(firstDate, lastDate).map((date) => {
     const nextDay = storedDays.find((day) => day.date >= date);
     if (nextDay?.date === date) return nextDay;

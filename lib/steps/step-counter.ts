@@ -72,7 +72,7 @@ export class StepCounter {
     await Promise.all(this.importers.map((importer) => importer.importHistory(mode)));
   }
 
-  /** Background steps come from the history alone, so that no catch-up event repeats them. */
+  /** The sensor reports nothing in the background, so those steps must come from the history. */
   private async suspend(): Promise<void> {
     this.stopListening();
     await this.writer.flush();
@@ -82,12 +82,10 @@ export class StepCounter {
     const { services } = this.core;
     const hasMotionAccess = await this.readMotionAccess();
     if (this.isClosed || this.isPaused || !services.lifecycle.isForeground()) return;
-    // Subscribing before unsubscribing keeps the native subscription and its baseline.
-    const liveSteps = hasMotionAccess
-      ? new LiveSteps(services, (sample) => this.writer.addLiveSample(sample))
-      : null;
     this.stopListening();
-    this.liveSteps = liveSteps;
+    if (hasMotionAccess) {
+      this.liveSteps = new LiveSteps(services, (sample) => this.writer.addLiveSample(sample));
+    }
     this.refreshTimer = setInterval(() => void this.refresh(), REFRESH_INTERVAL_MS);
   }
 

@@ -1,7 +1,9 @@
+import { isAccessAllowed } from '@/domain/activity/permissions';
+import { sumSteps } from '@/domain/activity/step-samples';
 import type { StepInterval } from '@/domain/distance/types';
 import { HOUR_MS, MINUTE_MS, type TimeRange } from '@/domain/time';
 import { findUnrecordedPeriod, MAX_BREAK_MS, type UnrecordedPeriod } from '@/domain/walks/recovery';
-import { sumSteps, updateHistory } from '@/domain/walks/step-log';
+import { updateHistory } from '@/domain/walks/step-log';
 import { findGaps } from '@/domain/walks/time-ranges';
 
 import type { StepSource } from '../device/steps/step-sources';
@@ -62,7 +64,7 @@ async function readSource(
   nowMs: number,
 ): Promise<StepInterval[]> {
   const permission = await source.getPermission();
-  if (permission !== 'granted' && permission !== 'requested') return [];
+  if (!isAccessAllowed(permission)) return [];
   const buckets = (await source.getStepHistory(range, MINUTE_MS))
     .filter(({ steps }) => steps > 0)
     .sort(compareStarts);

@@ -1,13 +1,13 @@
 import { Mutex } from 'async-mutex';
 
 import type { GpsFix } from '@/domain/distance/types';
-import { SECOND_MS, type TimeRange } from '@/domain/time';
+import { MINUTE_MS, SECOND_MS, type TimeRange } from '@/domain/time';
 import { ActiveWalk, type WalkReading } from '@/domain/walks/active-walk';
 import { findUncountedRanges } from '@/domain/walks/step-log';
 import { sumDurationsMs, truncateRanges } from '@/domain/walks/time-ranges';
 import { toWalkerProfile } from '@/domain/walks/walk-log';
 
-import { truncateWalkLog } from '../database/repositories/walk-logs';
+import { deleteSamplesAfter } from '../database/repositories/walk-logs';
 import { updateWalk, type Walk } from '../database/repositories/walks';
 import type { RuntimeCore } from '../runtime/core';
 import { settleSession } from '../sessions/settle-session';
@@ -20,6 +20,8 @@ import { WalkSaver } from './walk-saver';
 
 /** With a tick every second and the time of a commit, a process kill loses under 5 s. */
 const SAVE_INTERVAL_MS = 3 * SECOND_MS;
+/** Without the live sensor, the open app reads the history this often, within its quota. */
+const HISTORY_POLL_INTERVAL_MS = 2 * MINUTE_MS;
 
 /** Connects one active walk to the clock, the step sources and the database. It starts paused. */
 export class WalkRecording {
@@ -30,6 +32,7 @@ export class WalkRecording {
   private readonly historyMutex = new Mutex();
   private tickTimer: ReturnType<typeof setTimeout> | undefined;
   private savedAtMs = 0;
+  private filledAtMs: number;
   private isClosed = false;
 
   constructor(
@@ -41,6 +44,7 @@ export class WalkRecording {
     this.walk = new ActiveWalk(log, toWalkerProfile(row), { isMapOn: row.isMapOn, liveDistanceM });
     this.saver = new WalkSaver(core, row.id, this.walk);
     this.liveSteps = new LiveStepCounter(core.services, this.walk, () => void this.update());
+    this.filledAtMs = core.services.clock.now();
   }
 
   /** The end of the recorded time. */
@@ -76,14 +80,13 @@ export class WalkRecording {
   }
 
   enterBackground(): Promise<void> {
-    this.liveSteps.flush(this.advance());
-    this.liveSteps.disconnect();
+    this.liveSteps.disconnect(this.advance());
     return this.update({ mustSave: this.walk.isRecording });
   }
 
   /** Reads the steps that the live sensor missed since the last read of the history. */
   async fillRecentSteps(): Promise<void> {
-    this.advance();
+    this.filledAtMs = this.advance();
     const { activeIntervals, steps } = this.walk.log;
     // The last stored bucket is read again, since it may have been incomplete.
     const sinceMs = steps.history.at(-1)?.startMs ?? 0;
@@ -107,7 +110,7 @@ export class WalkRecording {
     const hasPendingSteps = findUncountedRanges(activeIntervals, log.steps).length > 0;
     await this.core.database.write(async (session) => {
       await this.saver.writeChanges(session);
-      await truncateWalkLog(session, row.id, endMs);
+      await deleteSamplesAfter(session, row.id, endMs);
       const range = await saveWalkTotals(session, row, log);
       await updateWalk(session, row.id, { hasPendingSteps });
       if (row.type === 'session') await settleSession(session, row.id);
@@ -119,7 +122,7 @@ export class WalkRecording {
   close(): void {
     this.isClosed = true;
     clearTimeout(this.tickTimer);
-    this.liveSteps.disconnect();
+    this.liveSteps.disconnect(this.advance());
   }
 
   private fillSteps(intervals: readonly TimeRange[]): Promise<void> {
@@ -146,6 +149,11 @@ export class WalkRecording {
     await this.saver.save();
   }
 
+  private isHistoryPollDue(): boolean {
+    if (this.liveSteps.isConnected || !this.core.services.lifecycle.isForeground()) return false;
+    return this.advance() - this.filledAtMs >= HISTORY_POLL_INTERVAL_MS;
+  }
+
   /** Ticks fall on whole seconds of active time, so that the timer on screen skips none. */
   private scheduleTick(): void {
     clearTimeout(this.tickTimer);
@@ -153,7 +161,7 @@ export class WalkRecording {
     const activeMs = sumDurationsMs(this.walk.log.activeIntervals);
     this.tickTimer = setTimeout(
       () => {
-        void this.update();
+        void (this.isHistoryPollDue() ? this.fillRecentSteps() : this.update());
         this.scheduleTick();
       },
       SECOND_MS - (activeMs % SECOND_MS),

@@ -89,6 +89,30 @@ describe('noisy GPS', () => {
     expectWithin(walk.finish().distanceM, 800, 0.02);
   });
 
+  test.each([0, 2])('a bus ride adds no distance at %d m of noise', (noiseM) => {
+    const walk = new SyntheticWalk().travel({ durationSec: 240 });
+    for (let stopIndex = 0; stopIndex < 5; stopIndex += 1) {
+      walk.travel({ durationSec: 40, speedMps: 8, strideM: 30, noiseM });
+      walk.travel({ durationSec: 20, speedMps: 0, noiseM });
+    }
+    walk.travel({ durationSec: 240 });
+
+    expectWithin(walk.finish().distanceM, 600, 0.08);
+  });
+
+  test('a sprinter keeps the distance of a speed at which a vehicle would not', () => {
+    const walk = new SyntheticWalk().travel({ durationSec: 120, speedMps: 7, strideM: 2 });
+
+    expectWithin(walk.finish().distanceM, 840, 0.01);
+  });
+
+  test('a treadmill is measured by its steps', () => {
+    const walk = new SyntheticWalk();
+    walk.travel({ durationSec: 600, speedMps: 0, noiseM: 2, accuracyM: 15, hasLiveSteps: false });
+
+    expect(walk.fillStepHistory(1000).finish().distanceM).toBeCloseTo(1000 * HEIGHT_STRIDE_M);
+  });
+
   test('a wheelchair keeps its distance when bumps count as a few steps', () => {
     const walk = new SyntheticWalk().travel({ durationSec: 400, strideM: 10, noiseM: 1 });
 

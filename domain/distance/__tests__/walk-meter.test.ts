@@ -117,3 +117,30 @@ describe('restore', () => {
     expect(walk.restore(120).takeReading().distanceM).toBe(120);
   });
 });
+
+describe('replaceSteps', () => {
+  test('gives the distance of a meter that is restored with the same steps', () => {
+    const walk = new SyntheticWalk().travel({ durationSec: 300 });
+    walk.travel({ durationSec: 400, turnDegreesPerSec: 40, noiseM: 1, hasLiveSteps: false });
+    const lockedRange = { startMs: walk.nowMs - 400_000, endMs: walk.nowMs };
+    walk.record.stepIntervals.push({ ...lockedRange, steps: 800 });
+
+    walk.meter.replaceSteps(walk.record.stepIntervals, lockedRange.startMs);
+
+    const { distanceM } = walk.takeReading();
+    expect(distanceM).toBeCloseTo(walk.restore().takeReading().distanceM);
+    expectWithin(distanceM, 375 + 600, 0.02);
+  });
+
+  test('does not measure the windows before the change again', () => {
+    const walk = new SyntheticWalk().startInterval(false).travel({ durationSec: 60 });
+    const { distanceM } = walk.startInterval(false).takeReading();
+
+    walk.meter.replaceSteps(
+      [{ startMs: walk.nowMs - 1000, endMs: walk.nowMs, steps: 900 }],
+      walk.nowMs,
+    );
+
+    expect(walk.takeReading().distanceM).toBe(distanceM);
+  });
+});

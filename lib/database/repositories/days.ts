@@ -1,4 +1,4 @@
-import { asc, between, desc, eq, gte, lt } from 'drizzle-orm';
+import { asc, between, desc, eq, gt, gte, lt } from 'drizzle-orm';
 
 import type { Day } from '@/domain/activity/day';
 import type { DateKey } from '@/domain/time';
@@ -17,6 +17,16 @@ export async function findLatestDayBefore(session: Session, date: DateKey): Prom
     .from(dailyActivity)
     .where(lt(dailyActivity.date, date))
     .orderBy(desc(dailyActivity.date))
+    .limit(1);
+  return day ?? null;
+}
+
+export async function findFirstDayAfter(session: Session, date: DateKey): Promise<Day | null> {
+  const [day] = await session
+    .select()
+    .from(dailyActivity)
+    .where(gt(dailyActivity.date, date))
+    .orderBy(asc(dailyActivity.date))
     .limit(1);
   return day ?? null;
 }

@@ -2,7 +2,7 @@ import { and, eq, gt, max, sql } from 'drizzle-orm';
 
 import type { ActiveInterval, RouteFix, StepInterval } from '@/domain/distance/types';
 import { STEP_SOURCES, type StepLog } from '@/domain/walks/step-log';
-import type { WalkLog } from '@/domain/walks/walk-log';
+import { createEmptyLog, type WalkLog } from '@/domain/walks/walk-log';
 
 import { insertInBatches, splitIntoBatches } from '../batches';
 import type { Session } from '../database';
@@ -109,8 +109,17 @@ export async function replaceStepHistory(
   );
 }
 
-/** Deletes what was recorded after `endMs`, and ends the interval that contains it there. */
-export async function truncateWalkLog(
+export async function replaceActiveIntervals(
+  session: Session,
+  walkId: string,
+  activeIntervals: ActiveInterval[],
+): Promise<void> {
+  await session.delete(walkIntervals).where(eq(walkIntervals.walkId, walkId));
+  await upsertWalkLog(session, walkId, { ...createEmptyLog(), activeIntervals });
+}
+
+/** Deletes the route points and step counts that follow `endMs`. */
+export async function deleteSamplesAfter(
   session: Session,
   walkId: string,
   endMs: number,
@@ -121,11 +130,4 @@ export async function truncateWalkLog(
   await session
     .delete(walkSteps)
     .where(and(eq(walkSteps.walkId, walkId), gt(walkSteps.startMs, endMs)));
-  await session
-    .delete(walkIntervals)
-    .where(and(eq(walkIntervals.walkId, walkId), gt(walkIntervals.startMs, endMs)));
-  await session
-    .update(walkIntervals)
-    .set({ endMs })
-    .where(and(eq(walkIntervals.walkId, walkId), gt(walkIntervals.endMs, endMs)));
 }

@@ -5,6 +5,7 @@ import { insertProfile } from '@/lib/database/repositories/profile';
 import { getCurrentStreak } from '@/lib/database/repositories/streaks';
 
 import { changeProfile } from '../change-profile';
+import { resolveDays } from '../resolve-days';
 import { recordStepsAt, silenceWarnings, StepScenario } from './step-test-helpers';
 
 afterEach(() => jest.restoreAllMocks());
@@ -99,6 +100,19 @@ test('a day imported after a change of goal keeps the goal of its time', async (
   recordStepsAt(app.phone.healthStore, '2027-01-11T10:00', 9000);
   await app.reopen();
   expect((await app.listDays()).map((day) => day.stepGoal)).toEqual([8000, 8000, 12_000]);
+});
+
+test('a date without a row has the goal of its time, long before the next row', async () => {
+  const app = await StepScenario.start();
+  await app.kill();
+  await app.advanceTime(20 * 24 * HOUR_MS);
+  await app.launch();
+  const { database } = app.runtime;
+  await database.write((session) => changeProfile(session, { stepGoal: 12_000 }, '2027-01-30'));
+
+  const days = await database.read((session) => resolveDays(session, '2027-01-15', '2027-01-15'));
+
+  expect(days.map((day) => day.stepGoal)).toEqual([8000]);
 });
 
 test.each([

@@ -33,7 +33,7 @@ test('going to the background saves at once', async () => {
   expect(await app.getStepsByDate()).toEqual({ '2027-01-10': 30 });
 });
 
-test('background steps are not counted again by a catch-up event', async () => {
+test('live steps and the history of a background period add up', async () => {
   const app = await StepScenario.start();
   await app.walk(100);
   await app.setForeground(false);

@@ -29,7 +29,7 @@ test('the steps of a locked period appear on return', async () => {
   expect(harness.state.walk.steps).toBe(600);
 });
 
-test('a catch-up event is not added to the history of the same period', async () => {
+test('live steps and the history of a locked period add up', async () => {
   await harness.startWalk();
   await harness.walk(60, TWO_STEPS_A_SECOND);
   await walkLocked(300);
@@ -37,6 +37,16 @@ test('a catch-up event is not added to the history of the same period', async ()
 
   expect(harness.state.walk.steps).toBe(840);
   expect((await harness.finish()).steps).toBe(840);
+});
+
+test('a glance that ends before the first sensor event loses no steps', async () => {
+  await harness.startWalk();
+  await walkLocked(60);
+  await harness.wait(6);
+  harness.phone.stepSensor.recordSteps(12, harness.phone.clock.now() - 1000);
+  await walkLocked(60);
+
+  expect((await harness.finish()).steps).toBe(252);
 });
 
 test('steps taken during a locked pause are not counted', async () => {
@@ -57,6 +67,15 @@ test('with motion access denied, the health store supplies the steps', async () 
   harness.phone.healthStore.recordSteps(110, harness.phone.clock.now() - 1000);
 
   expect((await harness.finish()).steps).toBe(110);
+});
+
+test('with motion access denied, health steps appear while the app stays open', async () => {
+  harness.phone.stepSensor.setPermission('denied');
+  await harness.startWalk({ isMapOn: false });
+  harness.phone.healthStore.recordSteps(110, harness.phone.clock.now() + 1000);
+  await harness.wait(121);
+
+  expect(harness.state.walk.steps).toBe(110);
 });
 
 test('steps in both histories count once', async () => {

@@ -40,6 +40,17 @@ describe('live figures', () => {
     expect(harness.state.walk.activeSec).toBe(60);
   });
 
+  test('keeps recording after the clock is set back by an hour', async () => {
+    await harness.startWalk();
+    await harness.walk(120);
+    harness.phone.clock.advance(-3_600_000);
+    await harness.walk(121);
+
+    const walk = await harness.finish();
+    expect(walk.durationSec).toBe(240);
+    expectWithin(walk.distanceM, 336, 0.02);
+  });
+
   test('publishes on a background location event without a timer', async () => {
     await harness.startWalk();
     await harness.setForeground(false);
