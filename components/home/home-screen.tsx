@@ -7,6 +7,7 @@ import { PlanSessionCard } from '@/components/plans/plan-session-card';
 import { AdSlot } from '@/components/purchases/ad-slot';
 import { Columns } from '@/components/ui/columns';
 import { Screen } from '@/components/ui/screen';
+import { Skeleton } from '@/components/ui/skeleton';
 import { WaterTile } from '@/components/water/water-tile';
 
 import { FirstPlanCard } from './sections/first-plan-card';
@@ -26,6 +27,7 @@ export function HomeScreen(): ReactElement {
     <>
       <Screen header={<HomeHeader date={date} />}>
         {isLoading ? <GoalRingSkeleton /> : <GoalRing metric={metric} onPress={showNextMetric} />}
+        {isLoading && <Skeleton height={27} />}
         {hasFigures && <SecondaryFigures ringMetric={metric} />}
         <TrackingNotice />
         {isEmpty && <FirstPlanCard title="0 steps today" />}

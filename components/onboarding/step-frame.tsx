@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { type ReactElement, type ReactNode, type Ref, useEffect } from 'react';
+import { AccessibilityInfo, type ScrollView, View } from 'react-native';
 
 import { useIsLargeText } from '@/components/ui/font-scaling';
 import { IconButton } from '@/components/ui/icon-button';
@@ -19,6 +19,7 @@ interface StepFrameProps {
   /** Also called for Android's back button. The first step has none. */
   onBack?(): void;
   footer: ReactNode;
+  scrollViewRef?: Ref<ScrollView>;
   children?: ReactNode;
 }
 
@@ -29,6 +30,7 @@ export function StepFrame({
   illustration,
   onBack,
   footer,
+  scrollViewRef,
   children,
 }: StepFrameProps): ReactElement {
   const isLargeText = useIsLargeText();
@@ -37,7 +39,11 @@ export function StepFrame({
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   return (
-    <Screen header={<StepHeader step={step} onBack={onBack} />} footer={footer}>
+    <Screen
+      header={<StepHeader step={step} onBack={onBack} />}
+      footer={footer}
+      scrollViewRef={scrollViewRef}
+    >
       {!isLargeText && illustration}
       <View className="gap-2 py-2">
         <Text variant="title" isHeader>

@@ -30,7 +30,7 @@ export function QueryState<Data>({
   if (query.isError) {
     const error = {
       title: errorTitle,
-      message: 'Something went wrong, but your data is safe.',
+      message: 'Your data is safe. Please try again.',
       action: { label: 'Try again', onPress: () => query.refetch() },
     };
     return isSection ? (

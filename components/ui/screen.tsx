@@ -54,7 +54,7 @@ export function Screen({
         keyboardVerticalOffset={SPACING.gap - bottomPadding}
         style={{ flex: 1, paddingTop: Math.max(insets.top + 4, SPACING.gap) }}
       >
-        {header && !isHeaderScrolling && <View className="px-gutter">{header}</View>}
+        {header && !isHeaderScrolling && <View className="px-gutter pb-1">{header}</View>}
         <View className="flex-1">
           {isScrollable ? (
             <ScrollView

@@ -1,13 +1,17 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { captureScreen, expect, navigateTo, openApp, test } from '../preview';
+import {
+  captureScreen,
+  expect,
+  navigateTo,
+  openApp,
+  pressButton,
+  setDatabaseFault,
+  test,
+} from '../preview';
 
 const FIXTURE = fs.readFileSync(path.join(__dirname, '../../test/fixtures/backup-v1.json'));
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
 
 async function chooseFile(page, buffer) {
   const fileChooser = page.waitForEvent('filechooser');
@@ -19,10 +23,6 @@ async function downloadFile(page, buttonName) {
   const download = page.waitForEvent('download');
   await pressButton(page, buttonName);
   return fs.readFileSync(await (await download).path());
-}
-
-function setDatabaseFault(page, fault) {
-  return page.evaluate((value) => (window.paceful.databaseFaults.state.fault = value), fault);
 }
 
 test('back up, erase, and restore in onboarding', async ({ page }) => {
@@ -37,7 +37,7 @@ test('back up, erase, and restore in onboarding', async ({ page }) => {
   await captureScreen(page, 'data-backup-ready');
   const backup = await downloadFile(page, 'Save or send');
   await captureScreen(page, 'data-backup-shared');
-  await pressButton(page, "Yes, it's saved");
+  await pressButton(page, 'Yes, it’s saved');
   await expect(page.getByText('Last backup: Today')).toBeVisible();
 
   await pressButton(page, 'Erase all data');
@@ -90,7 +90,7 @@ test('the suggestion on Home, a failed and a slow backup, and the privacy policy
   await pressButton(page, 'Back up now');
   await setDatabaseFault(page, 'read');
   await pressButton(page, 'Create backup');
-  await expect(page.getByText("Couldn't create the backup")).toBeVisible();
+  await expect(page.getByText('Couldn’t create the backup')).toBeVisible();
   await captureScreen(page, 'data-backup-error');
 
   await setDatabaseFault(page, 'slow read');

@@ -1,4 +1,4 @@
-import { captureScreen, expect, openApp, test } from '../preview';
+import { captureScreen, expect, openApp, pressButton, setDatabaseFault, test } from '../preview';
 
 function addSteps(page, stepCount) {
   return page.evaluate((count) => window.paceful.phone.stepSensor.addSteps(count), stepCount);
@@ -47,7 +47,7 @@ test('Home with a history', async ({ page }) => {
 
   await ring.click();
   await page.getByRole('button', { name: /^Friday/ }).click();
-  await page.getByRole('button', { name: 'Pause tracking' }).click();
+  await pressButton(page, 'Pause tracking');
   await expect(page.getByText('Live tracking is paused')).toBeVisible();
   await captureScreen(page, 'home-paused');
 });
@@ -64,16 +64,23 @@ test('Home past the goal', async ({ page }) => {
   await captureScreen(page, 'home-six-digits');
 });
 
-test('Home while the database fails', async ({ page }) => {
+test('Home while the database fails or is slow', async ({ page }) => {
   await openApp(page);
   await addSteps(page, 1165);
   await expect(page.getByTestId('goal-ring-value')).toHaveText('1,165');
+  await setDatabaseFault(page, 'read');
   await page.evaluate(async () => {
     const { store } = (await window.paceful.loadRuntime()).stepTracker;
-    window.paceful.databaseFaults.state.fault = 'read';
     // The week is cached by date, so only another date reads it from the database.
     store.setState({ today: { ...store.getState().today, date: '2027-01-11' } });
   });
   await expect(page.getByText('Couldn’t load your week')).toBeVisible();
   await captureScreen(page, 'home-error');
+
+  await setDatabaseFault(page, 'slow read');
+  await page.evaluate(async () => {
+    (await window.paceful.loadRuntime()).stepTracker.store.setState({ today: null });
+  });
+  await expect(page.getByTestId('goal-ring')).toBeHidden();
+  await captureScreen(page, 'home-loading');
 });

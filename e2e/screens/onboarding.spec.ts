@@ -1,12 +1,9 @@
-import { captureScreen, expect, openApp, test } from '../preview';
+import { captureScreen, expect, openApp, pressButton, test } from '../preview';
 
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
-
-async function fillBody(page) {
+async function fillMeasurements(page) {
   await page.getByLabel('Height').fill('170');
   await page.getByLabel('Weight').fill('70');
   await page.getByLabel('Age').fill('37');
-  await page.getByRole('radio', { name: 'Female' }).click();
 }
 
 test('the units, body and goals steps', async ({ page }) => {
@@ -20,7 +17,12 @@ test('the units, body and goals steps', async ({ page }) => {
   await expect(page.getByText('Please enter a height from 100 cm to 250 cm.')).toBeVisible();
   await captureScreen(page, 'onboarding-2-body-errors');
 
-  await fillBody(page);
+  await fillMeasurements(page);
+  await page.setViewportSize({ width: 320, height: 480 });
+  await pressButton(page, 'Continue');
+  await expect(page.getByText('Please choose one.')).toBeInViewport({ ratio: 1 });
+
+  await page.getByRole('radio', { name: 'Female' }).click();
   await pressButton(page, 'Continue');
   await expect(page.getByLabel('Steps', { exact: true })).toHaveValue('8,000');
   await captureScreen(page, 'onboarding-3-goals');
@@ -37,7 +39,8 @@ test('the permission steps lead to Home', async ({ page }) => {
   await openApp(page, { profile: null });
   await page.getByRole('radio', { name: /^Metric/ }).click();
   await pressButton(page, 'Get started');
-  await fillBody(page);
+  await fillMeasurements(page);
+  await page.getByRole('radio', { name: 'Female' }).click();
   await pressButton(page, 'Continue');
   await page.getByText('Set your daily goals').waitFor();
   await pressButton(page, 'Continue');

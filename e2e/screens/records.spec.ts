@@ -1,11 +1,11 @@
-import { captureScreen, expect, navigateTo, openApp, test } from '../preview';
+import { captureScreen, expect, navigateTo, openApp, setDatabaseFault, test } from '../preview';
 
 test('the error, empty and first-day states', async ({ page }) => {
   await openApp(page);
-  await page.evaluate(() => (window.paceful.databaseFaults.state.fault = 'read'));
+  await setDatabaseFault(page, 'read');
   await navigateTo(page, '/records');
   await expect(page.getByText('Couldn’t load your records')).toBeVisible();
-  await page.evaluate(() => (window.paceful.databaseFaults.state.fault = 'none'));
+  await setDatabaseFault(page, 'none');
   await captureScreen(page, 'records-error');
 
   await page.getByRole('button', { name: 'Try again' }).first().click();
@@ -21,7 +21,13 @@ test('the error, empty and first-day states', async ({ page }) => {
 });
 
 test('two months of records', async ({ page }) => {
-  await openApp(page, { route: '/records', dayCount: 60 });
+  await openApp(page, { dayCount: 60 });
+  await setDatabaseFault(page, 'slow read');
+  await navigateTo(page, '/records');
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+  await captureScreen(page, 'records-loading');
+
+  await setDatabaseFault(page, 'none');
   await page.getByRole('heading', { name: 'Personal bests' }).waitFor();
   await captureScreen(page, 'records-filled');
 

@@ -1,4 +1,12 @@
-import { captureScreen, expect, navigateTo, openApp, test } from '../preview';
+import {
+  captureScreen,
+  expect,
+  navigateTo,
+  openApp,
+  pressButton,
+  setDatabaseFault,
+  test,
+} from '../preview';
 
 const REMINDER_TITLES = [
   'Daily walk nudge',
@@ -17,7 +25,7 @@ async function captureAt(page, locator, name) {
 }
 
 async function saveSheet(page) {
-  await page.getByRole('button', { name: 'Save' }).click();
+  await pressButton(page, 'Save');
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
@@ -78,4 +86,19 @@ test('the water reminder, and denied notifications', async ({ page }) => {
 
   await navigateTo(page, '/settings');
   await captureAt(page, page.getByRole('heading', { name: 'Reminders' }), 'reminders-denied');
+});
+
+test('reminders and the widget while the database fails or is slow', async ({ page }) => {
+  await openApp(page);
+  await setDatabaseFault(page, 'read');
+  await navigateTo(page, '/settings');
+  const heading = page.getByRole('heading', { name: 'Reminders' });
+  await expect(page.getByText('Couldn’t load the widget')).toBeVisible();
+  await captureAt(page, heading, 'reminders-error');
+
+  await pressButton(page, 'Back');
+  await setDatabaseFault(page, 'slow read');
+  await navigateTo(page, '/settings');
+  await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor();
+  await captureAt(page, heading, 'reminders-loading');
 });

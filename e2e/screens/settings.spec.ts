@@ -1,6 +1,4 @@
-import { captureScreen, expect, openApp, test } from '../preview';
-
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
+import { captureScreen, expect, openApp, pressButton, test } from '../preview';
 
 async function scrollToHeading(page, name) {
   await page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());

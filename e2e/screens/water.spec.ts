@@ -1,8 +1,12 @@
-import { captureScreen, expect, navigateTo, openApp, test } from '../preview';
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
-const setDatabaseFault = (page, fault) =>
-  page.evaluate((value) => (window.paceful.databaseFaults.state.fault = value), fault);
+import {
+  captureScreen,
+  expect,
+  navigateTo,
+  openApp,
+  pressButton,
+  setDatabaseFault,
+  test,
+} from '../preview';
 
 test('logging, correcting and reaching the goal', async ({ page }) => {
   await openApp(page, { route: '/water' });
@@ -30,6 +34,11 @@ test('logging, correcting and reaching the goal', async ({ page }) => {
   await expect(page.getByText(/You reached your water goal/)).toBeVisible();
   await expect(page.getByTestId('water-total')).toHaveText('2,000');
   await captureScreen(page, 'water-goal');
+
+  await setDatabaseFault(page, 'write');
+  await pressButton(page, 'Add 250 ml');
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'water-save-error');
 });
 
 test('loading, error and an earlier day in fluid ounces', async ({ page }) => {

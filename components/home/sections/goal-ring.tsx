@@ -47,7 +47,7 @@ export function GoalRing({ metric, onPress }: GoalRingProps): ReactElement {
       accessibilityHint={`Shows ${getNextGoalMetric(metric)}`}
       onPress={onPress}
       testID="goal-ring"
-      className="mb-1 mt-2 self-center rounded-full"
+      className="my-1 self-center rounded-full"
     >
       <ProgressRing progress={value / goal} color={color} label={label} size={RING_SIZE}>
         <Icon name={isMet ? 'checkmark-circle' : icon} color={color} size={24} />
@@ -73,7 +73,7 @@ export function GoalRingSkeleton(): ReactElement {
       height={RING_SIZE}
       width={RING_SIZE}
       radius={RING_SIZE / 2}
-      className="mb-1 mt-2 self-center"
+      className="my-1 self-center"
     />
   );
 }

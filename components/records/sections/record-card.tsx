@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
-import { Figure } from '@/components/ui/figure';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { MeasurementParts } from '@/domain/format/measurement-formatter';
@@ -45,7 +44,16 @@ export function RecordCard({
       <Text variant="small" weight="semibold">
         {title}
       </Text>
-      <Figure value={record?.value ?? '–'} unit={record?.unit} color={record ? 'text' : 'muted'} />
+      <View className="flex-row flex-wrap items-baseline gap-x-1">
+        <Text variant="stat" color={record ? 'text' : 'muted'}>
+          {record?.value ?? '–'}
+        </Text>
+        {record && (
+          <Text variant="small" weight="semibold" color="muted">
+            {record.unit}
+          </Text>
+        )}
+      </View>
       <Text variant="caption" color="muted">
         {caption}
       </Text>
