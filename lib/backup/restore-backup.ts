@@ -23,9 +23,11 @@ export async function restoreBackup(
   control: TaskControl = {},
 ): Promise<void> {
   const { database, failures, preferences } = runtime;
-  const { createdAtMs } = await runWhileStopped(runtime, () =>
-    database.write((session) => replaceUserData(session, file, control)),
-  );
+  const { createdAtMs } = await runWhileStopped(runtime, async () => {
+    const summary = await database.write((session) => replaceUserData(session, file, control));
+    failures.clear();
+    return summary;
+  });
   // The data is committed, so a failure from here on is not a failed restore.
   await failures.attempt(async () => {
     await preferences.update({ lastBackupAtMs: createdAtMs });

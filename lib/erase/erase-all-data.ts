@@ -11,7 +11,7 @@ import type { Runtime } from '../runtime/runtime';
  * looks finished. A store that fails does not prevent erasing the others; its error is rethrown.
  */
 export async function eraseAllData(runtime: Runtime): Promise<void> {
-  const { database, services } = runtime;
+  const { database, failures, services } = runtime;
   const results = await runWhileStopped(runtime, async () => {
     const storeResults = await Promise.allSettled([
       cancelNotifications(services.reminders),
@@ -21,6 +21,7 @@ export async function eraseAllData(runtime: Runtime): Promise<void> {
       deliverUnsavedVideoCredit(runtime).then(() => clearStorage(services.storage)),
     ]);
     await database.write(deleteUserData);
+    failures.clear();
     return storeResults;
   });
   // The log holds the erased rows, also when there is no free space for the vacuum.

@@ -18,6 +18,8 @@ export async function finishOnboarding(runtime: Runtime, state: OnboardingState)
   const goals = getGoalsSchema(state).validateSync(state.goalsText);
   const permissions = runtime.permissions.store.getState();
 
+  // The retry of an incomplete erase would delete the new profile without a confirmation.
+  runtime.failures.clear();
   await runtime.database.write(async (session) => {
     if (await findProfile(session)) return;
     await insertProfile(session, {

@@ -30,4 +30,9 @@ export class FailureReporter {
     console.warn(failure.message, error);
     this.store.setState({ failure });
   }
+
+  /** Withdraws the latest failure, so that its retry cannot run on data that has been replaced. */
+  clear(): void {
+    this.store.setState({ failure: null });
+  }
 }

@@ -28,6 +28,12 @@ async function eraseAndSettle() {
   await jest.advanceTimersByTimeAsync(60_000);
 }
 
+function completeOnboarding() {
+  const heightCm = { centimeters: '180', feet: '', inches: '' };
+  const bodyText = { heightCm, weightKg: '80', ageYears: '30', sex: 'male' };
+  return finishOnboarding(runtime, { ...createOnboardingState(phone.locale), bodyText });
+}
+
 async function listFilledTableNames() {
   const rowsByTable = await readAllRows(phone);
   return Object.keys(rowsByTable).filter((name) => rowsByTable[name].length > 0);
@@ -119,9 +125,7 @@ test('the write-ahead log is truncated even when there is no space to vacuum', a
 describe('onboarding after an erase', () => {
   beforeEach(async () => {
     await eraseAndSettle();
-    const heightCm = { centimeters: '180', feet: '', inches: '' };
-    const bodyText = { heightCm, weightKg: '80', ageYears: '30', sex: 'male' };
-    await finishOnboarding(runtime, { ...createOnboardingState(phone.locale), bodyText });
+    await completeOnboarding();
     await jest.advanceTimersByTimeAsync(60_000);
   });
 
@@ -143,4 +147,18 @@ describe('onboarding after an erase', () => {
     expect(readFixture()).not.toContain(headers['x-install-id']);
     expect(body.previousWeekIndex).toBeNull();
   });
+});
+
+test.each([
+  ['onboarding', completeOnboarding],
+  ['a restore', () => restoreContent({ runtime }, readFixture())],
+  ['another erase', () => eraseAllData(runtime)],
+])('the offer to retry an incomplete erase ends with %s', async (_name, replaceData) => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  jest.spyOn(phone.files, 'deleteTemporaryFiles').mockRejectedValueOnce(new Error('Access denied'));
+  expect(await runtime.failures.attempt(() => eraseAllData(runtime))).toBe(false);
+
+  await replaceData();
+
+  expect(runtime.failures.store.getState().failure).toBeNull();
 });
