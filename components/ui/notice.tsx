@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 
 import { useTheme } from '@/contexts/theme-context';
 import { applyOpacity, type ColorToken, OPACITY } from '@/lib/theme';
@@ -42,6 +42,12 @@ export function Notice({
   const { colors } = useTheme();
   const { color } = TONES[tone];
   const isLargeText = useIsLargeText();
+
+  useEffect(() => {
+    // iOS has no live regions.
+    if (tone !== 'error' || Platform.OS !== 'ios') return;
+    AccessibilityInfo.announceForAccessibility(title ? `${title}. ${message}` : message);
+  }, [tone, title, message]);
 
   return (
     <View

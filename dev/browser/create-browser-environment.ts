@@ -12,9 +12,9 @@ import { createSimulatedPhone } from '../simulated/simulated-phone';
 import { FakeAdBanner } from '../store/fake-ad-banner';
 import { createBrowserFiles } from './browser-files';
 import { BrowserTimePicker } from './browser-time-picker';
-import { readBrowserLocale } from './read-browser-locale';
 import { exposeAutomation } from './expose-automation';
 import { persistStates } from './persist-states';
+import { readBrowserLocale } from './read-browser-locale';
 
 export function createBrowserEnvironment(): DevEnvironment {
   const phone = createSimulatedPhone(randomUUID);

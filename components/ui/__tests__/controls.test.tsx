@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { loadAsync } from 'expo-font';
 import { useForm } from 'react-hook-form';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { ThemeProvider } from '@/contexts/theme-context';
@@ -15,6 +15,7 @@ import { ChipPicker } from '../chip-picker';
 import { Confetti } from '../confetti';
 import { FONT_ASSETS } from '../fonts';
 import { FormTextField } from '../form-text-field';
+import { Notice } from '../notice';
 import { ProgressRing } from '../progress-ring';
 import { QueryState } from '../query-state';
 import { SegmentedControl } from '../segmented-control';
@@ -102,6 +103,13 @@ test('FormTextField shows the error of its field', async () => {
   await renderControl(<Form />);
   await pressButton('Save');
   expect(screen.getByRole('alert')).toHaveTextContent('Enter an amount.');
+});
+
+test('an error Notice is announced on iOS, which has no live regions', async () => {
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await renderControl(<Notice tone="error" title="Couldn’t restore" message="Try again." />);
+  const expected = Platform.OS === 'ios' ? [['Couldn’t restore. Try again.']] : [];
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual(expected);
 });
 
 test('AnimatedNumber exposes only the final value while it counts', async () => {
