@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 
 import { useRuntime } from '@/contexts/runtime-context';
-import { SAVE_FAILURE_MESSAGE } from '@/lib/runtime/failure-reporter';
+import { type Failure, SAVE_FAILURE_MESSAGE } from '@/lib/runtime/failure-reporter';
 
 interface ActionOptions<Input, Result> {
   onSuccess?(result: Result, input: Input): void;
@@ -25,12 +25,18 @@ export function useAction<Input = void, Result = unknown>(
   const { failures } = useRuntime();
   // `isPending` changes only at the next render, which is too late for a double tap.
   const isRunningRef = useRef(false);
+  const failureRef = useRef<Failure | null>(null);
   const { mutate, isPending } = useMutation({
     mutationFn: operation,
-    onSuccess: (result, input) => options.onSuccess?.(result, input),
+    onSuccess: (result, input) => {
+      // An earlier failure of this action must not offer to repeat what has now succeeded.
+      if (failures.store.getState().failure === failureRef.current) failures.clear();
+      options.onSuccess?.(result, input);
+    },
     onError: (error, input) => {
       const message = options.failureMessage ?? SAVE_FAILURE_MESSAGE;
-      failures.report(error, { message, retry: () => run(input) });
+      failureRef.current = { message, retry: () => run(input) };
+      failures.report(error, failureRef.current);
     },
     onSettled: () => {
       isRunningRef.current = false;

@@ -14,7 +14,7 @@ interface DatabaseQueryOptions<Data, Selection> extends Pick<
   UseQueryOptions<Data, DefaultError, Selection>,
   'queryKey' | 'enabled' | 'select' | 'placeholderData'
 > {
-  /** Every table that `read` reads. A commit that writes one of them repeats the query. */
+  /** The tables that `read` reads, unless a comment says why not. A write to one repeats the query. */
   tables: readonly Table[];
   read(session: Session): Promise<Data>;
 }

@@ -18,7 +18,7 @@ export function usePermission(kind: PermissionKind): Permission {
   const { permissions } = useRuntime();
   const state = useStore(permissions.store, (states) => states[`${kind}Permission`]);
   const enable = useAction(() => permissions.requestOrOpenSettings(kind), {
-    failureMessage: "Couldn't ask for access. You can allow it in your phone's settings.",
+    failureMessage: 'Couldn’t ask for access. You can allow it in your phone’s settings.',
   });
   return { state, isAllowed: isAccessAllowed(state), enable };
 }

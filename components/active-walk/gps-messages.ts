@@ -56,7 +56,7 @@ export const GPS_MESSAGES: Record<GpsStatus, GpsMessage> = {
     chipLabel: 'No GPS',
     icon: 'warning',
     color: 'warning',
-    title: "Couldn't start GPS",
+    title: 'Couldn’t start GPS',
     advice: 'Paceful keeps trying.',
     isEstimated: true,
   },
@@ -65,7 +65,7 @@ export const GPS_MESSAGES: Record<GpsStatus, GpsMessage> = {
     icon: 'map-outline',
     color: 'muted',
     title: 'The map is off',
-    advice: "Your location isn't being used.",
+    advice: 'Your location isn’t being used.',
     isEstimated: true,
   },
   servicesOff: {
@@ -73,7 +73,7 @@ export const GPS_MESSAGES: Record<GpsStatus, GpsMessage> = {
     icon: 'location-outline',
     color: 'warning',
     title: 'Location is switched off',
-    advice: "Turn it on in your phone's settings to draw your route.",
+    advice: 'Turn it on in your phone’s settings to draw your route.',
     isEstimated: true,
   },
   unknown: {

@@ -6,11 +6,11 @@ export function useLocationActions(onAnswered?: () => void): Record<'prompt' | '
   const { walkRecorder, services } = useRuntime();
   return {
     prompt: useAction(() => walkRecorder.requestLocationAccess(), {
-      failureMessage: "Couldn't ask for your location.",
+      failureMessage: 'Couldn’t ask for your location.',
       onSuccess: onAnswered,
     }),
     settings: useAction(() => services.systemSettings.open(), {
-      failureMessage: "Couldn't open Settings.",
+      failureMessage: 'Couldn’t open Settings.',
     }),
   };
 }

@@ -14,11 +14,11 @@ export function useWalkEnding(onFinished?: (walkId: string) => void): WalkEnding
   const { walkRecorder } = useRuntime();
   const isAccidental = useWalkRecorder(({ walk }) => walk !== null && isAccidentalWalk(walk));
   const finish = useAction(() => walkRecorder.finishWalk(), {
-    failureMessage: "Couldn't save your walk, so it's paused. Your phone may be out of space.",
+    failureMessage: 'Couldn’t save your walk, so it’s paused. Your phone may be out of space.',
     onSuccess: (walkId) => walkId !== null && onFinished?.(walkId),
   });
   const discard = useAction(() => walkRecorder.discardWalk(), {
-    failureMessage: "Couldn't discard your walk.",
+    failureMessage: 'Couldn’t discard your walk.',
   });
   return { finish, discard, isAccidental };
 }

@@ -12,6 +12,7 @@ import { useToday } from '@/hooks/use-today';
 import { SPACING } from '@/lib/theme';
 
 import { BmiCard } from './sections/bmi-card';
+import { FirstWeightCard } from './sections/first-weight-card';
 import { WeightHistoryRow } from './sections/weight-history-row';
 import { WeightSheet } from './sections/weight-sheet';
 import { WeightTrendCard } from './sections/weight-trend-card';
@@ -48,7 +49,7 @@ export function BodyScreen(): ReactElement {
             ListHeaderComponent={
               <View className="gap-gap pb-2.5">
                 <BmiCard />
-                <WeightTrendCard />
+                {entries.length === 1 ? <FirstWeightCard /> : <WeightTrendCard />}
                 {entries.length > 0 && <SectionTitle title="History" />}
               </View>
             }

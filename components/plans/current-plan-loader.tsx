@@ -16,7 +16,7 @@ export function CurrentPlanLoader({
   if (query.data !== undefined) return children(query.data);
   return (
     <Screen header={<StackHeader navigation="close" />}>
-      <QueryState query={query} errorTitle="Couldn't load your plan">
+      <QueryState query={query} errorTitle="Couldn’t load your plan">
         {() => null}
       </QueryState>
     </Screen>

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/stack-header';
+import { TabHeader } from '@/components/ui/tab-header';
 import { Text } from '@/components/ui/text';
 import { useRuntime } from '@/contexts/runtime-context';
 import type { Plan } from '@/domain/plans/plan';
@@ -53,7 +54,8 @@ function NewPlanForm({ currentPlan }: { currentPlan: Plan | null }): ReactElemen
     </>
   );
   return (
-    <Screen header={<StackHeader title="New plan" navigation="close" />} footer={footer}>
+    <Screen header={<StackHeader navigation="close" />} footer={footer}>
+      <TabHeader eyebrow={`New plan · Week ${newPlan.weekIndex}`} title="Plan your week" />
       {!isOnline && <Notice {...OFFLINE_MESSAGE} />}
       <PlanChoiceFields newPlan={newPlan} />
       <ArchiveDialog newPlan={newPlan} />

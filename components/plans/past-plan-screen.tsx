@@ -22,7 +22,7 @@ export function PastPlanScreen(): ReactElement {
   const query = useWeekPlan(Number(weekIndex));
   return (
     <Screen header={<StackHeader title="Past plan" />}>
-      <QueryState query={query} errorTitle="Couldn't load this plan">
+      <QueryState query={query} errorTitle="Couldn’t load this plan">
         {(plan) => (plan ? <PastPlan plan={plan} /> : <PlanNotFound />)}
       </QueryState>
     </Screen>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
+import { Columns } from '@/components/ui/columns';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/stack-header';
@@ -16,6 +17,7 @@ import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useFormatter } from '@/hooks/use-formatter';
 import { findPlanDay, PLAN_TABLES } from '@/lib/database/repositories/plans';
 
+import { DayStatusCard } from './sections/day-status-card';
 import { PlanNotFound } from './sections/plan-not-found';
 import { SegmentBars } from './sections/segment-bars';
 import { SegmentList } from './sections/segment-list';
@@ -36,7 +38,7 @@ export function PlanDayScreen(): ReactElement {
   });
   return (
     <Screen header={<StackHeader />} footer={query.data && <DayActions day={query.data} />}>
-      <QueryState query={query} errorTitle="Couldn't load this day">
+      <QueryState query={query} errorTitle="Couldn’t load this day">
         {(day) => (day ? <DayDetail day={day} /> : <PlanNotFound />)}
       </QueryState>
     </Screen>
@@ -54,7 +56,7 @@ function DayDetail({ day }: { day: PlanDay }): ReactElement {
         actions={STATUS_CHIPS[day.status]}
       />
       <Card className="gap-card">
-        <SegmentBars day={day} height={96} color="steps" />
+        <SegmentBars day={day} height={72} color="steps" />
         <StatRow>
           <Stat
             label="Duration"
@@ -69,6 +71,7 @@ function DayDetail({ day }: { day: PlanDay }): ReactElement {
         </StatRow>
       </Card>
       <SegmentList segments={day.segments} />
+      <DayStatusCard day={day} />
     </>
   );
 }
@@ -77,15 +80,15 @@ function DayActions({ day }: { day: PlanDay }): ReactElement {
   const { data: currentPlan } = useCurrentPlan();
   const canStart = day.planId === currentPlan?.id && day.status !== 'done';
   return (
-    <>
+    <Columns>
       {canStart && <StartDayButton day={day} size="large" icon="play" />}
       {day.walkId && (
         <Button
           label="View walk"
           variant="secondary"
-          onPress={() => router.push(`/summary/${day.walkId}`)}
+          onPress={() => router.navigate(`/summary/${day.walkId}`)}
         />
       )}
-    </>
+    </Columns>
   );
 }

@@ -46,7 +46,7 @@ function PlanPaywall({ currentPlan }: { currentPlan: Plan | null }): ReactElemen
       icon="lock-open"
       color="success"
       title="Your next plan is unlocked"
-      message={`${planLabel}. Create it now, or whenever you're ready.`}
+      message={`${planLabel}. Create it now, or whenever you’re ready.`}
       action={{ label: 'Create plan', icon: 'sparkles', onPress: newPlan.requestCreation }}
     />
   );

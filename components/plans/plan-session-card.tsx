@@ -38,7 +38,7 @@ function NextDayCard({ day }: { day: PlanDay }): ReactElement {
         color="success"
         onPress={openPlans}
         icon="checkmark"
-        eyebrow="Today's plan session"
+        eyebrow="Today’s plan session"
         title="Done for today"
         caption={`Next: ${day.theme} · ${duration}`}
       />
@@ -47,7 +47,7 @@ function NextDayCard({ day }: { day: PlanDay }): ReactElement {
   return (
     <Card className={clsx('gap-gap', !isLargeText && 'flex-row items-center')}>
       <Pressable
-        onPress={() => router.push(`/plan-day/${day.id}`)}
+        onPress={() => router.navigate(`/plan-day/${day.id}`)}
         className={clsx(!isLargeText && 'flex-1')}
       >
         <Text variant="caption" color="muted">{`Today’s plan session · Day ${day.dayNumber}`}</Text>

@@ -41,7 +41,7 @@ export function PlansScreen(): ReactElement {
     <>
       <Screen header={<PlansHeader plan={plan} />}>
         <CreationFailureNotice />
-        <QueryState query={query} skeleton={skeleton} errorTitle="Couldn't load your plan">
+        <QueryState query={query} skeleton={skeleton} errorTitle="Couldn’t load your plan">
           {(loadedPlan) => (loadedPlan ? <CurrentPlan plan={loadedPlan} /> : <PlanIntro />)}
         </QueryState>
       </Screen>
@@ -62,7 +62,7 @@ function PlansHeader({ plan }: { plan: Plan | null | undefined }): ReactElement 
           icon="add"
           variant="secondary"
           size="compact"
-          onPress={() => router.push('/new-plan')}
+          onPress={() => router.navigate('/new-plan')}
         />
       }
     />

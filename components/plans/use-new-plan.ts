@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { useRuntime } from '@/contexts/runtime-context';
 import { getNextWeekIndex } from '@/domain/plans/build-plan';
+import { getDefaultChoice } from '@/domain/plans/default-choice';
 import type { Plan, PlanChoice } from '@/domain/plans/plan';
 import type { LevelSuggestion } from '@/domain/plans/suggest-level';
 import { getPlanAccess, type PlanAccess } from '@/domain/purchases/entitlement';
@@ -32,10 +33,9 @@ export function useNewPlan(currentPlan: Plan | null): NewPlanState {
   const entitlement = useEntitlement();
   const suggestion = useLevelSuggestion();
   const [isConfirmingArchive, setIsConfirmingArchive] = useState(false);
-  const choice = useStore(planCreator.store, (state) => state.choice) ?? {
-    goal: currentPlan?.goal ?? 'fitness',
-    level: currentPlan?.level ?? suggestion?.level ?? 1,
-  };
+  const choice =
+    useStore(planCreator.store, (state) => state.choice) ??
+    getDefaultChoice(currentPlan, suggestion);
 
   function startCreation(): void {
     setIsConfirmingArchive(false);

@@ -25,7 +25,7 @@ export function AdSlot(): ReactElement | null {
         <Text variant="caption" color="muted">
           Advertisement
         </Text>
-        <Button label="Remove ads" variant="text" onPress={() => router.push('/paywall')} />
+        <Button label="Remove ads" variant="text" onPress={() => router.navigate('/paywall')} />
       </View>
       <View
         className="justify-center overflow-hidden rounded-field bg-fill"

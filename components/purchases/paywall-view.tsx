@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
+import { useIsLargeText } from '@/components/ui/font-scaling';
 import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/stack-header';
 
@@ -21,6 +23,7 @@ interface PaywallViewProps {
 
 export function PaywallView({ onGranted, summary, unlockedState }: PaywallViewProps): ReactElement {
   const paywall = usePaywallScreen(onGranted);
+  const isLargeText = useIsLargeText();
   const { storeProblem, pendingRequest } = paywall;
   const hasOffers = paywall.isLoading || paywall.offers.length > 0;
   const canRestore = storeProblem !== 'unavailable' && storeProblem !== 'offline';
@@ -36,10 +39,12 @@ export function PaywallView({ onGranted, summary, unlockedState }: PaywallViewPr
       isLoading={pendingRequest === 'restore'}
     />
   );
+  const footer = <PaywallFooter paywall={paywall} />;
+  // At a large font scale, pinned actions would leave no room for the offers, so they scroll.
   return (
     <Screen
-      header={<StackHeader navigation="close" action={restoreButton} />}
-      footer={<PaywallFooter paywall={paywall} />}
+      header={<StackHeader navigation="close" action={!isLargeText && restoreButton} />}
+      footer={!isLargeText && footer}
     >
       {hasOffers && <PremiumBenefits />}
       {hasOffers && summary}
@@ -47,6 +52,16 @@ export function PaywallView({ onGranted, summary, unlockedState }: PaywallViewPr
         <StoreProblemState problem={storeProblem} isInline={hasOffers} onRetry={paywall.reload} />
       )}
       {hasOffers && <OfferList paywall={paywall} />}
+      {isLargeText && footer}
+      {isLargeText && restoreButton}
+      {hasOffers && (
+        <Button
+          label="Privacy policy"
+          variant="text"
+          onPress={() => router.navigate('/privacy')}
+          className="-my-2 self-center"
+        />
+      )}
     </Screen>
   );
 }

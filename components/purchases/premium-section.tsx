@@ -44,7 +44,7 @@ export function PremiumSection(): ReactElement {
           icon="star-outline"
           title="Get Premium"
           subtitle={expiryDate ? `Ended on ${expiryDate}` : 'Unlimited plans and no ads'}
-          onPress={() => router.push('/paywall')}
+          onPress={() => router.navigate('/paywall')}
         />
       )}
       <ListRow

@@ -14,23 +14,23 @@ export const PURCHASE_MESSAGES: Record<PurchaseProblem, PurchaseMessage> = {
   offline: {
     tone: 'warning',
     icon: 'cloud-offline',
-    title: "You're offline",
+    title: 'You’re offline',
     message: 'New plans, videos and purchases need an internet connection.',
   },
   unavailable: {
     tone: 'info',
-    title: "Purchases aren't available",
-    message: "This version of Paceful can't sell or restore plans or Premium.",
+    title: 'Purchases aren’t available',
+    message: 'This version of Paceful can’t sell or restore plans or Premium.',
   },
   cancelled: {
     tone: 'info',
     title: 'Purchase cancelled',
-    message: "You haven't been charged.",
+    message: 'You haven’t been charged.',
   },
   refused: {
     tone: 'error',
     title: 'The store declined this',
-    message: "You haven't been charged. Check your store account and try again.",
+    message: 'You haven’t been charged. Check your store account and try again.',
   },
   pending: {
     tone: 'info',
@@ -39,7 +39,7 @@ export const PURCHASE_MESSAGES: Record<PurchaseProblem, PurchaseMessage> = {
   },
   failed: {
     tone: 'error',
-    title: "Couldn't reach the store",
+    title: 'Couldn’t reach the store',
     message: 'Please try again in a moment.',
   },
   'video-skipped': {
@@ -49,7 +49,7 @@ export const PURCHASE_MESSAGES: Record<PurchaseProblem, PurchaseMessage> = {
   },
   'video-failed': {
     tone: 'error',
-    title: "Couldn't play a video",
+    title: 'Couldn’t play a video',
     message: 'Please try again in a moment.',
   },
   'nothing-to-restore': {
@@ -59,7 +59,7 @@ export const PURCHASE_MESSAGES: Record<PurchaseProblem, PurchaseMessage> = {
   },
   unsaved: {
     tone: 'error',
-    title: "Couldn't save that",
+    title: 'Couldn’t save that',
     message: 'Nothing is lost. Free up some space on your phone, then tap Restore purchases.',
   },
 };

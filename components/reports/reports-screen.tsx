@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
 import { type ReactElement, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { AdSlot } from '@/components/purchases/ad-slot';
 import { ChipPicker } from '@/components/ui/chip-picker';
+import { IconButton } from '@/components/ui/icon-button';
 import { METRIC_STYLES } from '@/components/ui/metric-styles';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
@@ -38,7 +40,7 @@ export function ReportsScreen(): ReactElement {
   }
 
   return (
-    <Screen header={<TabHeader title="Reports" />} scrollViewRef={scrollViewRef}>
+    <Screen header={<ReportsHeader />} scrollViewRef={scrollViewRef}>
       <SegmentedControl label="Period" options={PERIOD_OPTIONS} value={kind} onChange={setKind} />
       <ChipPicker label="Metric" options={METRIC_OPTIONS} value={metric} onChange={setMetric} />
       <QueryState
@@ -50,6 +52,21 @@ export function ReportsScreen(): ReactElement {
       </QueryState>
       <AdSlot />
     </Screen>
+  );
+}
+
+function ReportsHeader(): ReactElement {
+  return (
+    <TabHeader
+      title="Reports"
+      actions={
+        <IconButton
+          icon="trophy-outline"
+          label="Streak and records"
+          onPress={() => router.navigate('/records')}
+        />
+      }
+    />
   );
 }
 

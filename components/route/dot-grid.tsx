@@ -6,7 +6,7 @@ import { useTheme } from '@/contexts/theme-context';
 
 const DOT_SPACING = 22;
 
-/** The decorative ground that fills the place of a map. */
+/** The decorative background that replaces a map. */
 export function DotGrid(): ReactElement {
   const { colors } = useTheme();
   const patternId = useId();

@@ -17,7 +17,7 @@ interface RouteThumbnailProps {
   size: number;
 }
 
-/** A decorative outline of a route, on a transparent ground. It is blank for an empty route. */
+/** A decorative outline of a route, on a transparent background. It is blank for an empty route. */
 export function RouteThumbnail({ sections, size }: RouteThumbnailProps): ReactElement {
   const { colors } = useTheme();
   const padding = size * PADDING_RATIO;

@@ -18,7 +18,7 @@ interface RouteViewProps {
   /** Marks the last point as the current position, which the map follows. */
   isLive?: boolean;
   insets?: MapInsets;
-  /** Must give the view a height, as in "h-44 rounded-card". */
+  /** Must give the view a height, as "flex-1" or "min-h-48" do. */
   className?: string;
 }
 

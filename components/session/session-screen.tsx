@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/stack-header';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useWalkRecorder } from '@/hooks/use-walk-recorder';
+import { PLAN_TABLES } from '@/lib/database/repositories/plans';
 import { findSessionWalk } from '@/lib/database/repositories/sessions';
 import { segmentSkips } from '@/lib/database/schema/sessions';
 
@@ -23,8 +24,8 @@ export function SessionScreen(): ReactElement | null {
   const walkId = useWalkRecorder(({ walk }) => walk?.id);
   const finishedWalkId = useWalkRecorder((state) => state.finishedWalkId);
   if (hasEnded) return null;
-  if (walkId)
-    return type === 'session' ? <PlayerLoader walkId={walkId} /> : <Redirect href="/walk" />;
+  if (walkId && type === 'session') return <PlayerLoader walkId={walkId} />;
+  if (walkId) return <Redirect href="/walk" />;
   if (planDayId) return <LocationStep planDayId={planDayId} />;
   // A session's notification can be tapped after the session has ended.
   if (finishedWalkId) return <Redirect href={getCelebrationRoute(finishedWalkId)} />;
@@ -44,8 +45,8 @@ export function SessionScreen(): ReactElement | null {
 function PlayerLoader({ walkId }: { walkId: string }): ReactElement {
   const query = useDatabaseQuery({
     queryKey: ['session-walk', walkId],
-    // While the walk is active, the player reads nothing else that can change.
-    tables: [segmentSkips],
+    // `walks` is omitted: the recorder writes it every few seconds, and the player ignores that row.
+    tables: [segmentSkips, ...PLAN_TABLES],
     read: (session) => findSessionWalk(session, walkId),
   });
   if (query.data) return <Player day={query.data.day} timeline={query.data.timeline} />;
@@ -53,7 +54,7 @@ function PlayerLoader({ walkId }: { walkId: string }): ReactElement {
     <Screen header={<StackHeader navigation="minimize" />}>
       <QueryState
         query={query}
-        errorTitle="Couldn't load your session"
+        errorTitle="Couldn’t load your session"
         skeleton={<PlayerSkeleton />}
       >
         {() => null}

@@ -5,7 +5,7 @@ import { useRuntime } from '@/contexts/runtime-context';
 import { useToast } from '@/contexts/toast-context';
 import { type Action, useAction } from '@/hooks/use-action';
 
-export const START_FAILURE_MESSAGE = "Couldn't start your session. Your phone may be out of space.";
+export const START_FAILURE_MESSAGE = 'Couldn’t start your session. Your phone may be out of space.';
 
 /**
  * Starts the session of the plan day with the given id, and opens the player. A walk that is

@@ -5,13 +5,15 @@ import { Button } from '@/components/ui/button';
 import { Columns } from '@/components/ui/columns';
 import { Confetti } from '@/components/ui/confetti';
 import { Dialog } from '@/components/ui/dialog';
-import { Notice } from '@/components/ui/notice';
+import { InfoCard } from '@/components/ui/info-card';
 import { Screen } from '@/components/ui/screen';
 import { navigateBack } from '@/components/ui/stack-header';
 import { WALK_LABELS } from '@/components/ui/walk-labels';
+import type { SegmentResult } from '@/lib/sessions/read-segment-results';
 import type { WalkSummary } from '@/lib/walk-history/load-walk-summary';
 
 import { FiguresCard } from './sections/figures-card';
+import { NoRouteCard } from './sections/no-route-card';
 import { PersonalBestCard } from './sections/personal-best-card';
 import { SegmentResultsCard } from './sections/segment-results-card';
 import { SplitsCard } from './sections/splits-card';
@@ -20,10 +22,16 @@ import { useSummaryActions } from './use-summary-actions';
 
 interface LoadedSummaryProps {
   summary: WalkSummary;
+  /** Empty for a free walk. */
+  segmentResults: SegmentResult[];
   isJustFinished: boolean;
 }
 
-export function LoadedSummary({ summary, isJustFinished }: LoadedSummaryProps): ReactElement {
+export function LoadedSummary({
+  summary,
+  segmentResults,
+  isJustFinished,
+}: LoadedSummaryProps): ReactElement {
   const { walk, sections, series, planDay, personalBest } = summary;
   const { sharing, deletion, isConfirmingDelete, setIsConfirmingDelete } = useSummaryActions(
     summary,
@@ -31,6 +39,8 @@ export function LoadedSummary({ summary, isJustFinished }: LoadedSummaryProps): 
   );
   const { noun } = WALK_LABELS[walk.type];
   const hasRoute = sections.length > 0;
+  // A day can have several attempts, of which one sets its status.
+  const decidedDay = planDay?.walkId === walk.id ? planDay : null;
 
   return (
     <>
@@ -43,31 +53,36 @@ export function LoadedSummary({ summary, isJustFinished }: LoadedSummaryProps): 
           />
         }
         footer={
-          <Columns ratios={[2, 5]}>
+          <Columns ratios={[1, 2]}>
             <Button label="Delete" variant="danger" onPress={() => setIsConfirmingDelete(true)} />
             <Button label="Done" onPress={navigateBack} />
           </Columns>
         }
       >
-        {hasRoute && <RouteView sections={sections} className="h-48 rounded-card" />}
+        {hasRoute ? (
+          <RouteView sections={sections} className="min-h-48 max-h-[360px] grow rounded-card" />
+        ) : (
+          <NoRouteCard walk={walk} />
+        )}
         <FiguresCard walk={walk} />
         {personalBest && <PersonalBestCard personalBest={personalBest} type={walk.type} />}
-        <SegmentResultsCard walkId={walk.id} />
-        <SplitsCard series={series} />
-        {!hasRoute && (
-          <Notice
-            icon="footsteps"
-            message={`This ${noun} has no route, so its distance is estimated from your steps.`}
+        {decidedDay?.status === 'skipped' && (
+          <InfoCard
+            icon="play-skip-forward-outline"
+            title={`Day ${decidedDay.dayNumber} doesn’t count`}
+            caption="Its main set was skipped. Your steps and distance are kept."
           />
         )}
+        {segmentResults.length > 0 && <SegmentResultsCard results={segmentResults} />}
+        <SplitsCard series={series} />
       </Screen>
       <Dialog
         isOpen={isConfirmingDelete}
         icon="trash"
         title={`Delete this ${noun}?`}
         message={
-          planDay?.walkId === walk.id
-            ? `Day ${planDay.dayNumber} of its plan will no longer count. Your steps for the day stay.`
+          decidedDay?.status === 'done'
+            ? `Day ${decidedDay.dayNumber} of its plan will no longer count. Your steps for the day stay.`
             : 'Its route and figures will be removed for good. Your steps for the day stay.'
         }
         confirmLabel={`Delete ${noun}`}

@@ -5,8 +5,9 @@ import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { navigateBack, StackHeader } from '@/components/ui/stack-header';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
-import { planDays } from '@/lib/database/schema/plans';
+import { PLAN_TABLES } from '@/lib/database/repositories/plans';
 import { walks } from '@/lib/database/schema/walks';
+import { readSegmentResults } from '@/lib/sessions/read-segment-results';
 import { loadWalkSummary } from '@/lib/walk-history/load-walk-summary';
 
 import { LoadedSummary } from './loaded-summary';
@@ -20,10 +21,14 @@ interface SummaryScreenProps {
 export function SummaryScreen({ walkId, isJustFinished }: SummaryScreenProps): ReactElement {
   const query = useDatabaseQuery({
     queryKey: ['walk-summary', walkId],
-    tables: [walks, planDays],
-    read: (session) => loadWalkSummary(session, walkId),
+    // The tables of a finished walk's track and skips are omitted: they change only with its row.
+    tables: [walks, ...PLAN_TABLES],
+    read: async (session) => {
+      const summary = await loadWalkSummary(session, walkId);
+      return summary && { summary, segmentResults: await readSegmentResults(session, walkId) };
+    },
   });
-  if (query.data) return <LoadedSummary summary={query.data} isJustFinished={isJustFinished} />;
+  if (query.data) return <LoadedSummary {...query.data} isJustFinished={isJustFinished} />;
 
   return (
     <Screen header={<StackHeader />}>

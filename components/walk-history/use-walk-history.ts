@@ -1,4 +1,5 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
 import { useRuntime } from '@/contexts/runtime-context';
 import type { WalkType } from '@/domain/walks/walk-types';
@@ -7,6 +8,7 @@ import {
   type HistoryWalk,
   type WalkMonth,
 } from '@/lib/database/repositories/walk-history';
+import { planDays } from '@/lib/database/schema/plans';
 import { walks } from '@/lib/database/schema/walks';
 import { createQueryMeta } from '@/lib/runtime/query-client';
 
@@ -15,9 +17,12 @@ export type HistoryItem = { kind: 'month'; month: WalkMonth } | { kind: 'walk'; 
 /** Loads one month a page, newest first, as a flat list of month headings and walks. */
 export function useWalkHistory(type: WalkType | null): UseInfiniteQueryResult<HistoryItem[]> {
   const { database } = useRuntime();
+  const isFocused = useIsFocused();
   return useInfiniteQuery({
     queryKey: ['walk-history', type],
-    meta: createQueryMeta([walks]),
+    meta: createQueryMeta([walks, planDays]),
+    // The recorder writes `walks` every few seconds, which must not reload a hidden tab.
+    enabled: isFocused,
     initialPageParam: Number.MAX_SAFE_INTEGER,
     queryFn: ({ pageParam }) => database.read((session) => findWalkMonth(session, pageParam, type)),
     getNextPageParam: (lastMonth) => lastMonth?.startMs,

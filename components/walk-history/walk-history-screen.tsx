@@ -26,7 +26,7 @@ const FILTER_OPTIONS = [
 const START_WALK = {
   label: 'Start walk',
   icon: 'play',
-  onPress: () => router.push('/walk'),
+  onPress: () => router.navigate('/walk'),
 } as const;
 
 export function WalkHistoryScreen(): ReactElement {
@@ -67,7 +67,7 @@ export function WalkHistoryScreen(): ReactElement {
       <QueryState
         query={history}
         errorTitle="Couldn’t load your walks"
-        skeleton={[44, 92, 92, 92].map((height, index) => (
+        skeleton={[44, 92, 92, 92, 92, 92].map((height, index) => (
           <Skeleton key={index} height={height} />
         ))}
       >

@@ -1,33 +1,38 @@
-import { captureScreen, expect, navigateTo, openApp, test } from '../preview';
-
-function setDatabaseFault(page, fault) {
-  return page.evaluate((value) => (window.paceful.databaseFaults.state.fault = value), fault);
-}
+import {
+  captureScreen,
+  expect,
+  navigateTo,
+  openApp,
+  pressButton,
+  setDatabaseFault,
+  test,
+} from '../preview';
 
 test('the trend, the history and the sheet', async ({ page }) => {
   await openApp(page, { route: '/body', dayCount: 250 });
   await expect(page.getByText('24.2', { exact: true })).toBeVisible();
+  await page.getByRole('img', { name: /^Weight chart/ }).waitFor();
   await captureScreen(page, 'body-filled');
 
   await page.getByLabel('Chart range').getByText('All').click();
   await page.getByRole('img', { name: /Weight chart. \d+ weights/ }).click();
   await captureScreen(page, 'body-all');
 
-  await page.getByRole('button', { name: 'Add weight' }).click();
+  await pressButton(page, 'Add weight');
   await page.getByRole('textbox', { name: 'Weight' }).fill('401');
-  await page.getByRole('button', { name: 'Replace' }).click();
+  await pressButton(page, 'Replace');
   await captureScreen(page, 'body-add-invalid');
 
   await page.getByRole('textbox', { name: 'Weight' }).fill('69.8');
-  await page.getByRole('button', { name: 'Date, Today' }).click();
+  await pressButton(page, 'Date, Today');
   await captureScreen(page, 'body-add-calendar');
 
-  await page.getByRole('button', { name: /^Saturday.* 9\b/ }).click();
-  await page.getByRole('button', { name: 'Save' }).click();
-  await page.getByRole('button', { name: /^69.8 kg/ }).click();
+  await pressButton(page, /^Saturday.* 9\b/);
+  await pressButton(page, 'Save');
+  await pressButton(page, /^69.8 kg/);
   await captureScreen(page, 'body-edit');
 
-  await page.getByRole('button', { name: 'Delete' }).click();
+  await pressButton(page, 'Delete');
   await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
   await captureScreen(page, 'body-deleted');
 });
@@ -40,18 +45,18 @@ test('loading, error, empty and a single weight', async ({ page }) => {
   await captureScreen(page, 'body-error');
 
   await setDatabaseFault(page, 'slow read');
-  await page.getByRole('button', { name: 'Try again' }).click();
+  await pressButton(page, 'Try again');
   await captureScreen(page, 'body-loading');
 
   await setDatabaseFault(page, 'none');
   await expect(page.getByText('No recent weights')).toBeVisible({ timeout: 20_000 });
   await captureScreen(page, 'body-empty');
 
-  await page.getByRole('button', { name: 'Add weight' }).click();
-  await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByText('Add another weight to see your trend.')).toBeVisible();
+  await pressButton(page, 'Add weight');
+  await pressButton(page, 'Save');
+  await expect(page.getByText('Starting point')).toBeVisible();
   await captureScreen(page, 'body-single');
 
-  await page.getByRole('button', { name: /^194.0 lb/ }).click();
+  await pressButton(page, /^194.0 lb/);
   await captureScreen(page, 'body-only-entry');
 });

@@ -1,4 +1,4 @@
-import { captureScreen, expect, openApp, test } from '../preview';
+import { captureScreen, expect, openApp, pressButton, setDatabaseFault, test } from '../preview';
 
 function selectPeriod(page, name) {
   return page.getByLabel('Period').getByText(name, { exact: true }).click();
@@ -13,10 +13,6 @@ async function captureReport(page, name, chartTitle) {
   await captureScreen(page, name);
 }
 
-function setDatabaseFault(page, fault) {
-  return page.evaluate((value) => (window.paceful.databaseFaults.state.fault = value), fault);
-}
-
 test('every period of steps', async ({ page }) => {
   await openApp(page, { route: '/reports', dayCount: 400 });
   await expect(page.getByText('8,139 a day')).toBeVisible();
@@ -26,7 +22,7 @@ test('every period of steps', async ({ page }) => {
   await captureReport(page, 'reports-day', 'Steps chart, Sunday');
 
   await selectPeriod(page, 'Month');
-  await page.getByRole('button', { name: 'Previous month' }).click();
+  await pressButton(page, 'Previous month');
   await page.getByRole('img', { name: /Steps chart, December/ }).click();
   await captureScreen(page, 'reports-month');
 
@@ -54,7 +50,7 @@ test('the other metrics', async ({ page }) => {
 
   await selectMetric(page, 'Weight');
   await selectPeriod(page, 'Year');
-  await page.getByRole('button', { name: 'Previous year' }).click();
+  await pressButton(page, 'Previous year');
   await captureReport(page, 'reports-weight-year', 'Weight chart, 2026');
 
   await selectMetric(page, 'Water');

@@ -1,30 +1,17 @@
-import { captureScreen, expect, navigateTo, openApp, test } from '../preview';
+import { expect, navigateTo, openApp, pressButton, setDatabaseFault, test } from '../preview';
 import { simulateWalk } from '../simulate-walk';
+import { captureText, setLocationAccess, stopClock } from './screen-helpers';
 
 /** Day 4 of the sample plan has a main set of 23:46 at 640 s/km. */
 const ON_PACE = { speedMps: 1.58, stepsPerMinute: 122 };
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function setDatabaseFault(page, fault) {
-  return page.evaluate((value) => (window.paceful.databaseFaults.state.fault = value), fault);
-}
 
 function advanceClock(page, durationSec) {
   return page.evaluate((ms) => window.paceful.phone.clock.advance(ms), durationSec * 1000);
 }
 
-async function captureText(page, text, name) {
-  await expect(
-    page.getByText(text, { exact: true }).filter({ visible: true }).last(),
-  ).toBeVisible();
-  await captureScreen(page, name);
-}
-
 test('a session is coached, paused and ended early', async ({ page }) => {
   await openApp(page, { dayCount: 7 });
+  await stopClock(page);
   await pressButton(page, 'Start day 4');
   await captureText(page, 'Measuring', 'session-warm-up');
 
@@ -34,7 +21,7 @@ test('a session is coached, paused and ended early', async ({ page }) => {
   await pressButton(page, 'Turn voice off');
   await captureText(page, 'Speed up', 'session-slow');
   await pressButton(page, 'End session');
-  await captureText(page, /^Day 4 won't count yet/, 'session-end-too-early');
+  await captureText(page, /^Day 4 won’t count yet/, 'session-end-too-early');
   await pressButton(page, 'Keep going');
 
   await pressButton(page, 'Turn voice on');
@@ -43,11 +30,13 @@ test('a session is coached, paused and ended early', async ({ page }) => {
   await pressButton(page, 'Pause');
   await captureText(page, 'Paused', 'session-paused');
   await pressButton(page, 'Skip segment');
-  await captureText(page, /You're past halfway/, 'session-skip-main-set');
+  await captureText(page, /You’re past halfway/, 'session-skip-main-set');
   await pressButton(page, 'End and save');
 
   await page.getByLabel(/^Main set, Ended early/).scrollIntoViewIfNeeded();
   await captureText(page, 'Ended early', 'session-results');
+  await pressButton(page, 'Done');
+  await captureText(page, 'Done for today', 'plans-home-done-today');
 });
 
 test('a session without location coaches cadence and survives a failed save', async ({ page }) => {
@@ -57,9 +46,9 @@ test('a session without location coaches cadence and survives a failed save', as
   await page.evaluate(async () => {
     const { database } = await window.paceful.loadRuntime();
     await database.write((session) => session.run('update "walks" set learned_stride_m = null'));
-    window.paceful.phone.locationTracker.state.access = 'unknown';
-    window.paceful.phone.lifecycle.reopenApp();
   });
+  await stopClock(page);
+  await setLocationAccess(page, 'unknown');
   await pressButton(page, 'Start day 4');
   await captureText(page, 'Map your route', 'session-location-prompt');
 
@@ -87,7 +76,7 @@ test('the player recovers from a failed read', async ({ page }) => {
   });
   await setDatabaseFault(page, 'read');
   await navigateTo(page, '/session');
-  await captureText(page, "Couldn't load your session", 'session-error');
+  await captureText(page, 'Couldn’t load your session', 'session-error');
 
   await setDatabaseFault(page, 'none');
   await page.getByRole('button', { name: 'Try again' }).first().click();

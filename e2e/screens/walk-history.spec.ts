@@ -1,4 +1,13 @@
-import { captureScreen, expect, navigateTo, openApp, test } from '../preview';
+import {
+  captureScreen,
+  expect,
+  navigateTo,
+  openApp,
+  pressButton,
+  setDatabaseFault,
+  test,
+} from '../preview';
+import { captureText } from './screen-helpers';
 
 test('the history, its filter and a summary', async ({ page }) => {
   await openApp(page, { route: '/walks', dayCount: 60 });
@@ -10,40 +19,39 @@ test('the history, its filter and a summary', async ({ page }) => {
 
   await page.getByRole('radio', { name: 'Hikes' }).click();
   await expect(page.getByRole('heading', { name: 'December 2026' })).toBeVisible();
-  await page.getByRole('button', { name: /^Hike, 8 Jan/ }).click();
+  await pressButton(page, /^Hike, 8 Jan/);
   await expect(page.getByRole('heading', { name: 'Splits' })).toBeVisible();
   await captureScreen(page, 'summary-hike');
 
   const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Share route' }).click();
+  await pressButton(page, 'Share route');
   expect((await download).suggestedFilename()).toMatch(/^paceful-hike-2027-01-08-\d{4}\.gpx$/);
 
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await pressButton(page, 'Delete');
   await captureScreen(page, 'summary-delete');
-  await page.getByRole('button', { name: 'Delete hike' }).click();
+  await pressButton(page, 'Delete hike');
   await expect(page.getByRole('heading', { name: 'December 2026' })).toBeVisible();
   await expect(page.getByRole('heading', { name: 'January 2027' })).toBeHidden();
 });
 
 test('the history without walks', async ({ page }) => {
   await openApp(page);
-  await page.evaluate(() => (window.paceful.databaseFaults.state.fault = 'read'));
+  await setDatabaseFault(page, 'read');
   await navigateTo(page, '/walks');
-  await expect(page.getByText('Couldn’t load your walks')).toBeVisible();
-  await captureScreen(page, 'walks-error');
+  await captureText(page, 'Couldn’t load your walks', 'walks-error');
 
-  await page.evaluate(() => (window.paceful.databaseFaults.state.fault = 'none'));
+  await setDatabaseFault(page, 'slow read');
   await page.getByRole('button', { name: 'Try again' }).first().click();
-  await expect(page.getByText('No walks yet')).toBeVisible();
-  await captureScreen(page, 'walks-empty');
+  await captureScreen(page, 'walks-loading');
+
+  await setDatabaseFault(page, 'none');
+  await captureText(page, 'No walks yet', 'walks-empty');
 
   await page.evaluate(() => window.paceful.loadSampleData({ dayCount: 3 }));
   await navigateTo(page, '/walks');
   await page.getByRole('radio', { name: 'Runs' }).click();
-  await expect(page.getByText('No runs yet')).toBeVisible();
-  await captureScreen(page, 'walks-filter-empty');
+  await captureText(page, 'No runs yet', 'walks-filter-empty');
 
   await navigateTo(page, '/summary/deleted');
-  await expect(page.getByText('This walk is gone')).toBeVisible();
-  await captureScreen(page, 'summary-missing');
+  await captureText(page, 'This walk is gone', 'summary-missing');
 });

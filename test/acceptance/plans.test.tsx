@@ -105,7 +105,7 @@ test.each([
 
   await pressControl('New plan');
 
-  expect(screen.getByText("You're offline")).toBeOnTheScreen();
+  expect(screen.getByText('You’re offline')).toBeOnTheScreen();
 });
 
 test('the goal chosen on the paywall applies to the resumed plan', async () => {
@@ -179,7 +179,7 @@ test('without vendors the paywall offers nothing', async () => {
 
   await openApp({ initialUrl: '/paywall', prepare });
 
-  expect(screen.getByText("Purchases aren't available")).toBeOnTheScreen();
+  expect(screen.getByText('Purchases aren’t available')).toBeOnTheScreen();
   expect(screen.queryByRole('radio')).toBeNull();
 });
 

@@ -38,7 +38,7 @@ test('the confirmation of an early end follows whether the day will count', asyn
   const app = await openPlans();
   await pressControl('Start day 1');
   await pressControl('End session');
-  expect(screen.getByText(/^Day 1 won't count yet\. It counts in 3 minutes/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Day 1 won’t count yet\. It counts in 3 minutes/)).toBeOnTheScreen();
 
   await jumpSeconds(app.phone, 180);
   expect(screen.getByText('Day 1 will count as done.')).toBeOnTheScreen();

@@ -152,6 +152,19 @@ test('a failed save keeps the typed weight for the retry', async () => {
   expect(listRows()).toEqual(['70.0 kg, Today', '73.0 kg, 3 Jan']);
 });
 
+test('a save that succeeds withdraws the failure of the attempt before it', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const { phone, loadRuntime } = await renderBody();
+  await pressControl(/^72.0 kg/);
+  phone.databaseFaults.state.fault = 'write';
+  await pressControl('Save');
+
+  phone.databaseFaults.state.fault = 'none';
+  await pressControl('Save');
+
+  expect((await loadRuntime()).failures.store.getState().failure).toBeNull();
+});
+
 test('a long history is read a page at a time', async () => {
   const dates = Array.from({ length: 500 }, (_, index) => addDaysToKey('2027-01-10', -7 * index));
   await renderBody(Object.fromEntries(dates.map((date) => [date, 70])));

@@ -1,17 +1,13 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
 import { WeightChart } from '@/components/charts/weight-chart';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Figure } from '@/components/ui/figure';
 import { QueryState } from '@/components/ui/query-state';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Skeleton } from '@/components/ui/skeleton';
-import { Text } from '@/components/ui/text';
-import { useProfile } from '@/contexts/profile-context';
 import {
   calculateWeightChangeKg,
   isRangeCovered,
@@ -24,6 +20,7 @@ import { readWeightSeries, type WeightSeries } from '@/lib/body/read-weight-seri
 import { weightEntries } from '@/lib/database/schema/weight';
 
 import { describeWeightChange } from '../weight-change';
+import { WeightHeader } from './weight-header';
 
 const RANGE_OPTIONS: { value: WeightRange; label: string }[] = [
   { value: 'month', label: '1M' },
@@ -34,8 +31,6 @@ const RANGE_OPTIONS: { value: WeightRange; label: string }[] = [
 const RANGE_PHRASES = { month: 'in a month', quarter: 'in 3 months', year: 'in a year' };
 
 export function WeightTrendCard(): ReactElement {
-  const { weightKg } = useProfile();
-  const formatter = useFormatter();
   const today = useToday();
   const [range, setRange] = useState<WeightRange>('quarter');
   const query = useDatabaseQuery({
@@ -47,17 +42,10 @@ export function WeightTrendCard(): ReactElement {
 
   return (
     <Card className="gap-gap">
-      <View className="-mb-2 flex-row flex-wrap items-center justify-between gap-x-gap gap-y-1">
-        <View accessible>
-          <Figure {...formatter.formatMetricParts('weight', weightKg)} />
-          <Text variant="caption" color="muted">
-            Weight
-          </Text>
-        </View>
-        {query.data && <ChangeChip series={query.data} />}
-      </View>
+      <WeightHeader>{query.data && <ChangeChip series={query.data} />}</WeightHeader>
       <QueryState
         query={query}
+        isSection
         errorTitle="Couldn’t load your trend"
         skeleton={<Skeleton height={180} radius={12} className="mt-6" />}
       >
@@ -84,16 +72,7 @@ function SeriesChart({ series: { weights, dateRange } }: { series: WeightSeries 
       />
     );
   }
-  return (
-    <>
-      <WeightChart title="Weight chart" weights={weights} range={dateRange} />
-      {weights.length === 1 && (
-        <Text variant="caption" color="muted" className="text-center">
-          Add another weight to see your trend.
-        </Text>
-      )}
-    </>
-  );
+  return <WeightChart title="Weight chart" weights={weights} range={dateRange} />;
 }
 
 function ChangeChip({ series }: { series: WeightSeries }): ReactElement | null {

@@ -14,7 +14,7 @@ export function GpsChip({ status }: { status: GpsStatus }): ReactElement {
   return <Chip label={chipLabel} icon={icon} color={color} className="shrink" />;
 }
 
-/** Explains `status` in the place of the map. */
+/** Explains `status` instead of showing the map. */
 export function GpsMessage({
   status,
   insets,
@@ -22,7 +22,10 @@ export function GpsMessage({
   status: GpsStatus;
   insets: MapInsets;
 }): ReactElement {
-  return <MapMessage {...useGpsExplanation(status)} insets={insets} />;
+  const isRouteExpected = !GPS_MESSAGES[status].isEstimated && status !== 'paused';
+  return (
+    <MapMessage {...useGpsExplanation(status)} insets={insets} isRouteExpected={isRouteExpected} />
+  );
 }
 
 /** Explains why a route that is on screen has stopped growing. */

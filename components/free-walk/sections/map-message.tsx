@@ -1,16 +1,26 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { GpsExplanation } from '@/components/active-walk/use-gps-explanation';
+import { DotGrid } from '@/components/route/dot-grid';
 import { Button } from '@/components/ui/button';
-import { IconBadge } from '@/components/ui/icon-badge';
 import { Text } from '@/components/ui/text';
 import type { MapInsets } from '@/lib/device/map/route-map-props';
 import { SPACING } from '@/lib/theme';
 
-const MIN_WINDOW_HEIGHT_FOR_ICON = 660;
+import { POSITION_MARKER_SIZE, PositionMarker } from './position-marker';
+import { StreetIllustration } from './street-illustration';
 
-/** Takes the place of the map while there is no route to show. */
+/** In a lower area, the illustration's route would run under the controls. */
+const MIN_ROUTE_AREA_HEIGHT = 300;
+
+interface MapMessageProps extends GpsExplanation {
+  insets: MapInsets;
+  /** True when a route will appear without any action of the user's. */
+  isRouteExpected: boolean;
+}
+
+/** Replaces the map while there is no route to show. */
 export function MapMessage({
   icon,
   color,
@@ -18,37 +28,41 @@ export function MapMessage({
   message,
   action,
   insets,
-}: GpsExplanation & { insets: MapInsets }): ReactElement {
-  const hasIcon = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ICON;
+  isRouteExpected,
+}: MapMessageProps): ReactElement {
+  const [area, setArea] = useState({ y: 0, width: 0, height: 0 });
+  const hasMarker = area.height >= POSITION_MARKER_SIZE;
   return (
-    <ScrollView
-      tabIndex={0}
-      alwaysBounceVertical={false}
-      style={{ marginTop: insets.top, marginBottom: insets.bottom }}
-      contentContainerStyle={styles.content}
-    >
-      <View className="w-full max-w-[320px] items-center gap-gap rounded-card bg-background p-gutter">
-        {hasIcon && <IconBadge icon={icon} color={color} size={64} />}
-        <View accessible role="status" aria-live="polite" className="gap-1">
-          <Text variant="heading" className="text-center">
-            {title}
-          </Text>
-          <Text variant="small" color="muted" className="text-center">
-            {message}
-          </Text>
-        </View>
-        {action && <Button {...action} variant="secondary" size="compact" />}
+    <View className="flex-1" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
+      {isRouteExpected ? (
+        <StreetIllustration
+          center={{ x: area.width / 2, y: area.y + area.height / 2 }}
+          hasRoute={area.height >= MIN_ROUTE_AREA_HEIGHT}
+        />
+      ) : (
+        <DotGrid />
+      )}
+      <View
+        className="flex-1 items-center justify-center"
+        onLayout={(event) => setArea(event.nativeEvent.layout)}
+      >
+        {hasMarker && <PositionMarker icon={icon} color={color} isPulsing={isRouteExpected} />}
       </View>
-    </ScrollView>
+      <ScrollView tabIndex={0} alwaysBounceVertical={false} style={styles.scrollView}>
+        <View className="gap-gap rounded-card border border-border bg-background p-card">
+          <View accessible role="status" aria-live="polite" className="gap-0.5">
+            <Text variant="heading">{title}</Text>
+            <Text variant="small" color="muted">
+              {message}
+            </Text>
+          </View>
+          {action && <Button {...action} variant="secondary" size="compact" />}
+        </View>
+      </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.gutter,
-    paddingVertical: 8,
-  },
+  scrollView: { flexGrow: 0, marginHorizontal: SPACING.gutter, marginVertical: SPACING.gap },
 });

@@ -25,7 +25,7 @@ export function ReadyView({ onClose }: { onClose(): void }): ReactElement {
   const [isMapOn, setIsMapOn] = useState(true);
   const { noun } = WALK_LABELS[type];
   const start = useAction((hasMap: boolean) => walkRecorder.startWalk({ type, isMapOn: hasMap }), {
-    failureMessage: `Couldn't start your ${noun}. Your phone may be out of space.`,
+    failureMessage: `Couldn’t start your ${noun}. Your phone may be out of space.`,
     onSuccess: () => services.haptics.play('impact'),
   });
   const locationPrompt = useLocationPrompt(start.run);
@@ -42,6 +42,7 @@ export function ReadyView({ onClose }: { onClose(): void }): ReactElement {
         title="Ready when you are"
         message="Your route will appear here. Pocket your phone: recording carries on with the screen locked."
         insets={insets}
+        isRouteExpected
       />
     );
   }

@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DotGrid } from '@/components/route/dot-grid';
 import { useBottomPadding } from '@/components/ui/use-bottom-padding';
 import type { MapInsets } from '@/lib/device/map/route-map-props';
 import { RADII, SPACING } from '@/lib/theme';
@@ -39,11 +38,10 @@ export function WalkLayout({
           marginBottom: -insets.bottom,
         }}
       >
-        <DotGrid />
         {renderMap(insets)}
       </View>
       <View
-        className="shrink rounded-t-card bg-background"
+        className="-mx-px shrink rounded-t-card border-x border-t border-border bg-background"
         style={{ paddingBottom: bottomPadding }}
       >
         <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.panel}>

@@ -20,7 +20,7 @@ export function CompletedCard({ plan }: { plan: Plan }): ReactElement {
       title={`Week ${plan.weekIndex} complete`}
       message={`You finished ${doneDayCount} of ${PLAN_DAY_COUNT} days. ${outlook}`}
     >
-      <Button label="Plan next week" icon="sparkles" onPress={() => router.push('/new-plan')} />
+      <Button label="Plan next week" icon="sparkles" onPress={() => router.navigate('/new-plan')} />
     </WeekCard>
   );
 }

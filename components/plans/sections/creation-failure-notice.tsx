@@ -13,7 +13,7 @@ export function CreationFailureNotice(): ReactElement | null {
   if (!failure || !choice) return null;
 
   const retryCreation = (): void => {
-    if (failure === 'locked') router.push('/new-plan');
+    if (failure === 'locked') router.navigate('/new-plan');
     else void planCreator.createPlan(choice);
   };
   return (

@@ -12,6 +12,7 @@ import { DAY_STATUS_LABELS } from '@/domain/plans/labels';
 import type { PlanDay } from '@/domain/plans/plan';
 import { sumDurationSec } from '@/domain/plans/progress';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useWalkRecorder } from '@/hooks/use-walk-recorder';
 
 import { SegmentBars } from './segment-bars';
 import { StartDayButton } from './start-day-button';
@@ -29,7 +30,9 @@ export function DayRow({ day, isNext, longestDurationSec }: DayRowProps): ReactE
   const formatter = useFormatter();
   const isLargeText = useIsLargeText();
   const durationSec = sumDurationSec(day.segments);
-  const status = isNext ? 'Up next' : DAY_STATUS_LABELS[day.status];
+  const isInProgress = useWalkRecorder(({ walk }) => walk?.planDayId === day.id);
+  const idleStatus = isNext ? 'Up next' : DAY_STATUS_LABELS[day.status];
+  const status = isInProgress ? 'In progress' : idleStatus;
   const details = [status, formatter.formatMinutes(durationSec / 60)];
   const spokenDetails = [status, formatter.formatSpokenMinutes(durationSec / 60)];
 
@@ -43,7 +46,7 @@ export function DayRow({ day, isNext, longestDurationSec }: DayRowProps): ReactE
         aria-label={[`Day ${day.dayNumber}`, day.theme, ...spokenDetails]
           .filter(Boolean)
           .join(', ')}
-        onPress={() => router.push(`/plan-day/${day.id}`)}
+        onPress={() => router.navigate(`/plan-day/${day.id}`)}
         hitSlop={10}
         className={clsx('flex-row items-center gap-gap', !isLargeText && 'flex-1')}
       >

@@ -17,7 +17,8 @@ export function ExplanationCard({ plan }: { plan: Plan }): ReactNode {
     <QueryState
       query={previousPlanQuery}
       skeleton={<Skeleton height={96} />}
-      errorTitle="Couldn't load last week"
+      isSection
+      errorTitle="Couldn’t load last week"
     >
       {(previousPlan) => <WeekCard plan={plan} {...explainPlan(plan, previousPlan, formatter)} />}
     </QueryState>

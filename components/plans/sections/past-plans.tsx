@@ -31,7 +31,8 @@ export function PastPlans({ beforeWeekIndex }: { beforeWeekIndex: number }): Rea
     <QueryState
       query={query}
       skeleton={<Skeleton height={96} />}
-      errorTitle="Couldn't load past plans"
+      isSection
+      errorTitle="Couldn’t load past plans"
     >
       {(summaries) => (
         <>
@@ -64,7 +65,7 @@ function PastPlanRow({ summary }: { summary: PlanSummary }): ReactElement {
       title={`Week ${summary.weekIndex} · ${GOAL_LABELS[summary.goal]}`}
       subtitle={`${startDate} · ${isCompleted ? 'Completed' : 'Archived'}`}
       value={`${summary.doneDayCount} of ${PLAN_DAY_COUNT}`}
-      onPress={() => router.push(`/plan/${summary.weekIndex}`)}
+      onPress={() => router.navigate(`/plan/${summary.weekIndex}`)}
     />
   );
 }

@@ -17,7 +17,7 @@ export function PlanIntro(): ReactElement {
         action={{
           label: 'Create my first plan',
           icon: 'sparkles',
-          onPress: () => router.push('/new-plan'),
+          onPress: () => router.navigate('/new-plan'),
         }}
       />
       <ListGroup>

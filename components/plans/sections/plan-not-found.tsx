@@ -7,7 +7,7 @@ export function PlanNotFound(): ReactElement {
   return (
     <EmptyState
       icon="calendar-outline"
-      title="This plan isn't here"
+      title="This plan isn’t here"
       message="It may have been erased, or replaced when you restored a backup."
       action={{ label: 'See your plans', onPress: () => router.dismissTo('/plans') }}
     />

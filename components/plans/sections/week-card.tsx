@@ -1,7 +1,9 @@
+import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
+import { useIsLargeText } from '@/components/ui/font-scaling';
 import { ProgressRing } from '@/components/ui/progress-ring';
 import { Text } from '@/components/ui/text';
 import type { PlanExplanation } from '@/domain/plans/explain-plan';
@@ -16,10 +18,11 @@ interface WeekCardProps extends PlanExplanation {
 
 /** A ring of the plan's done days beside a short text. */
 export function WeekCard({ plan, title, message, children }: WeekCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const doneDayCount = countDays(plan.days, 'done');
   return (
     <Card className="gap-card">
-      <View className="flex-row items-center gap-3.5">
+      <View className={clsx('gap-3.5', !isLargeText && 'flex-row items-center')}>
         <ProgressRing
           progress={doneDayCount / PLAN_DAY_COUNT}
           color="success"
@@ -31,7 +34,7 @@ export function WeekCard({ plan, title, message, children }: WeekCardProps): Rea
             {doneDayCount}/{PLAN_DAY_COUNT}
           </Text>
         </ProgressRing>
-        <View accessible className="flex-1">
+        <View accessible className={clsx(!isLargeText && 'flex-1')}>
           <Text variant="heading">{title}</Text>
           <Text variant="small" color="muted">
             {message}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/ui/empty-state';
 import type { IconName } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
+import { navigateBack } from '@/components/ui/stack-header';
 
 import { PURCHASE_MESSAGES } from '../purchase-messages';
 import type { StoreProblem } from '../use-offers';
@@ -27,18 +28,15 @@ export function StoreProblemState({
   onRetry,
 }: StoreProblemStateProps): ReactElement {
   const { title, message } = PURCHASE_MESSAGES[problem];
-  const action = problem === 'unavailable' ? undefined : { label: 'Try again', onPress: onRetry };
-  if (isInline) return <Notice {...PURCHASE_MESSAGES[problem]} action={action} />;
+  const isFinal = problem === 'unavailable';
+  const retryAction = isFinal ? undefined : { label: 'Try again', onPress: onRetry };
+  if (isInline) return <Notice {...PURCHASE_MESSAGES[problem]} action={retryAction} />;
   return (
     <EmptyState
       icon={ICONS[problem]}
       title={title}
-      message={
-        problem === 'unavailable'
-          ? `${message} Your saved plans and everything else keep working.`
-          : message
-      }
-      action={action}
+      message={isFinal ? `${message} Your saved plans and everything else keep working.` : message}
+      action={retryAction ?? { label: 'Go back', onPress: navigateBack }}
       actionVariant="secondary"
     />
   );

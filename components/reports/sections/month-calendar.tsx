@@ -5,6 +5,7 @@ import { CalendarGrid } from '@/components/ui/calendar';
 import { Card } from '@/components/ui/card';
 import { METRIC_STYLES } from '@/components/ui/metric-styles';
 import { Text } from '@/components/ui/text';
+import { useIsNarrowWindow } from '@/components/ui/use-is-narrow-window';
 import { useProfile } from '@/contexts/profile-context';
 import { useServices } from '@/contexts/runtime-context';
 import type { Report } from '@/domain/reports/report';
@@ -20,9 +21,11 @@ export function MonthCalendar({ report, onOpenDay }: MonthCalendarProps): ReactE
   const { locale } = useServices();
   const { units } = useProfile();
   const hasGoal = report.metric !== 'weight' && report.metric !== 'activeMinutes';
+  // On a narrow phone, a card's padding would make each day less than 44 points wide.
+  const Container = useIsNarrowWindow() ? View : Card;
 
   return (
-    <Card className="gap-2">
+    <Container className="gap-2">
       <View>
         <Text variant="heading" isHeader>
           {hasGoal ? 'Goal calendar' : 'Calendar'}
@@ -42,6 +45,6 @@ export function MonthCalendar({ report, onOpenDay }: MonthCalendarProps): ReactE
         languageTag={locale.languageTag}
         onSelectDate={onOpenDay}
       />
-    </Card>
+    </Container>
   );
 }

@@ -15,7 +15,7 @@ export function CompletedView({ theme }: { theme: string }): ReactElement {
         icon="flag"
         color="success"
         title="Session complete"
-        message="Your summary opens as soon as it's saved."
+        message="Your summary opens as soon as it’s saved."
         action={{ label: 'Save session', isLoading: finish.isPending, onPress: () => finish.run() }}
       />
     </Screen>

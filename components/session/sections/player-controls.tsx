@@ -33,7 +33,7 @@ export function PlayerControls({
   const hasFullLabel = useWindowDimensions().width >= MIN_FULL_LABEL_WIDTH && !onEnd;
   const [isConfirming, setIsConfirming] = useState(false);
   const skip = useAction((segmentId: string) => sessionCoach.skipSegment(segmentId), {
-    failureMessage: "Couldn't skip. Your phone may be out of space.",
+    failureMessage: 'Couldn’t skip. Your phone may be out of space.',
   });
   const isMainSet = segment.kind === 'main';
 

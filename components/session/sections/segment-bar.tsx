@@ -12,6 +12,8 @@ import { useWalkRecorder } from '@/hooks/use-walk-recorder';
 
 /** Fits the longest label beside the skip icon. */
 const MIN_COLUMN_WIDTH = 78;
+/** The three labels share one line. The ring repeats the current one in larger text. */
+const MAX_LABEL_SCALE = 1.15;
 
 interface SegmentBarProps {
   timeline: Timeline;
@@ -56,6 +58,7 @@ function SegmentColumn({ span, currentOrder }: SegmentColumnProps): ReactElement
           variant="caption"
           weight={isCurrent ? 'bold' : 'medium'}
           color={isCurrent ? 'text' : 'muted'}
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
           className="shrink"
         >
           {label}

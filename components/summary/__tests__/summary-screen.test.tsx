@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressControl, renderApp } from '@/test/render-app';
+import { START_COORDINATE } from '@/dev/simulated/move-coordinate';
+import { flushUpdates, pressControl, renderApp } from '@/test/render-app';
 import { createTestPhone, seedDatabase } from '@/test/test-phone';
 import { insertStraightWalk } from '@/test/walks';
 
@@ -58,7 +59,9 @@ test('the route is shared as a GPX file', async () => {
     {
       fileName: 'paceful-walk-2027-01-10-0730.gpx',
       mimeType: 'application/gpx+xml',
-      text: expect.stringContaining('<trkpt lat="51.0000000" lon="0.0000000">'),
+      text: expect.stringContaining(
+        `<trkpt lat="${START_COORDINATE.latitude.toFixed(7)}" lon="${START_COORDINATE.longitude.toFixed(7)}">`,
+      ),
     },
   ]);
 });
@@ -78,4 +81,31 @@ test('a deleted walk leaves the history', async () => {
   await pressControl('Delete walk');
 
   expect(await screen.findByText('No walks yet')).toBeOnTheScreen();
+});
+
+test('a double tap on a history row opens one summary', async () => {
+  const { getPathname } = await renderWithWalk('/walks');
+  const row = screen.getByRole('button', { name: /^Walk, Today/ });
+  await fireEvent.press(row);
+  await fireEvent.press(row);
+  await flushUpdates();
+
+  await pressControl('Done');
+
+  expect(getPathname()).toBe('/walks');
+});
+
+test('a walk with neither a route nor steps says that only its time was recorded', async () => {
+  await renderWithWalk('/summary/morning', { hasRoute: false, distanceM: 0 });
+
+  expect(screen.getByText(/only its time was recorded/)).toBeOnTheScreen();
+});
+
+test('the splits of a long walk are collapsed until they are expanded', async () => {
+  await renderWithWalk('/summary/morning', { distanceM: 12_000, durationSec: 7200 });
+  expect(screen.getAllByLabelText(/^km \d+: /)).toHaveLength(5);
+
+  await pressControl('Show all 12 splits');
+
+  expect(screen.getAllByLabelText(/^km \d+: /)).toHaveLength(12);
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/card';
 import { Stat, StatRow } from '@/components/ui/stat';
+import { useIsNarrowWindow } from '@/components/ui/use-is-narrow-window';
 import { getAverageCadence, getAveragePace } from '@/domain/walk-history/walk-figures';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { Walk } from '@/lib/database/repositories/walks';
@@ -9,6 +10,7 @@ import type { Walk } from '@/lib/database/repositories/walks';
 export function FiguresCard({ walk }: { walk: Walk }): ReactElement {
   const formatter = useFormatter();
   const pace = formatter.formatPaceParts(getAveragePace(walk));
+  const cadenceLabel = useIsNarrowWindow() ? 'Steps/min' : 'Steps a minute';
   return (
     <Card>
       <StatRow align="start">
@@ -17,7 +19,7 @@ export function FiguresCard({ walk }: { walk: Walk }): ReactElement {
         <Stat label={`Pace ${pace.unit}`} value={pace.value} />
         <Stat label="Steps" value={formatter.formatNumber(walk.steps)} />
         <Stat label="Calories" {...formatter.formatMetricParts('calories', walk.kcal)} />
-        <Stat label="Steps a minute" value={formatter.formatNumber(getAverageCadence(walk))} />
+        <Stat label={cadenceLabel} value={formatter.formatNumber(getAverageCadence(walk))} />
       </StatRow>
     </Card>
   );

@@ -4,29 +4,15 @@ import { View } from 'react-native';
 import { EFFORT_LABELS } from '@/components/session/effort-labels';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
-import { Notice } from '@/components/ui/notice';
 import { SEGMENT_LABELS } from '@/domain/plans/labels';
-import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useFormatter } from '@/hooks/use-formatter';
-import { walks } from '@/lib/database/schema/walks';
-import { readSegmentResults, type SegmentResult } from '@/lib/sessions/read-segment-results';
+import type { SegmentResult } from '@/lib/sessions/read-segment-results';
 
-/** Lists each segment of a finished session as completed or skipped. Null for a free walk. */
-export function SegmentResultsCard({ walkId }: { walkId: string }): ReactElement | null {
-  const { data, isError, refetch } = useDatabaseQuery({
-    queryKey: ['segment-results', walkId],
-    // A finished walk's segments, skips and track change only together with its row.
-    tables: [walks],
-    read: (session) => readSegmentResults(session, walkId),
-  });
-  if (!data && isError) {
-    const action = { label: 'Try again', onPress: () => void refetch() };
-    return <Notice tone="error" message="Couldn't load the segments." action={action} />;
-  }
-  if (!data?.length) return null;
+/** Lists each segment of a finished session as completed or skipped. */
+export function SegmentResultsCard({ results }: { results: SegmentResult[] }): ReactElement {
   return (
     <ListGroup>
-      {data.map((result) => (
+      {results.map((result) => (
         <SegmentResultRow key={result.segment.id} {...result} />
       ))}
     </ListGroup>

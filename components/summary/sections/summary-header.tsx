@@ -21,10 +21,13 @@ export function SummaryHeader({
   const start = useFormatStart()(walk.startedAtMs);
   const { name } = WALK_LABELS[walk.type];
   const outcome = planDay?.status === 'skipped' ? 'saved' : 'done';
+  const dayLabel = planDay && `Day ${planDay.dayNumber}`;
+  // The theme is in the title, unless the title announces the outcome.
+  const eyebrowParts = [start, dayLabel, isJustFinished && planDay?.theme];
   return (
     <TabHeader
-      eyebrow={planDay ? `${start} · Day ${planDay.dayNumber} · ${planDay.theme}` : start}
-      title={isJustFinished ? `${name} ${outcome}` : name}
+      eyebrow={eyebrowParts.filter(Boolean).join(' · ')}
+      title={isJustFinished ? `${name} ${outcome}` : (planDay?.theme ?? name)}
       actions={onShare && <IconButton icon="share-outline" label="Share route" onPress={onShare} />}
     />
   );
