@@ -50,6 +50,12 @@ test('Home with a history', async ({ page }) => {
   await pressButton(page, 'Pause tracking');
   await expect(page.getByText('Live tracking is paused')).toBeVisible();
   await captureScreen(page, 'home-paused');
+
+  await page.evaluate(async () => {
+    (await window.paceful.loadRuntime()).stepTracker.store.setState({ today: null });
+  });
+  await expect(page.getByTestId('goal-ring')).toBeHidden();
+  await captureScreen(page, 'home-loading');
 });
 
 test('Home past the goal', async ({ page }) => {
@@ -64,7 +70,7 @@ test('Home past the goal', async ({ page }) => {
   await captureScreen(page, 'home-six-digits');
 });
 
-test('Home while the database fails or is slow', async ({ page }) => {
+test('Home while the database fails', async ({ page }) => {
   await openApp(page);
   await addSteps(page, 1165);
   await expect(page.getByTestId('goal-ring-value')).toHaveText('1,165');
@@ -76,11 +82,4 @@ test('Home while the database fails or is slow', async ({ page }) => {
   });
   await expect(page.getByText('Couldn’t load your week')).toBeVisible();
   await captureScreen(page, 'home-error');
-
-  await setDatabaseFault(page, 'slow read');
-  await page.evaluate(async () => {
-    (await window.paceful.loadRuntime()).stepTracker.store.setState({ today: null });
-  });
-  await expect(page.getByTestId('goal-ring')).toBeHidden();
-  await captureScreen(page, 'home-loading');
 });
