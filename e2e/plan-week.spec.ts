@@ -27,7 +27,7 @@ test('a plan from the server is walked for a day, and a video unlocks the next',
   await expect(page).toHaveURL(/\/summary\/.+\?celebrate=1$/);
   await expect(page.getByLabel(/^Main set, Completed, .*, on pace$/)).toBeVisible();
   const utterances = await page.evaluate(() => window.paceful.phone.speech.utterances);
-  expect(utterances.filter((text) => text.includes("You're at"))).toHaveLength(12);
+  expect(utterances.filter((text) => text.includes('You’re at'))).toHaveLength(12);
 
   await getButton(page, /^Done$/).click();
   await expect(getButton(page, /^Day 1, .*Done/)).toBeVisible();

@@ -7,10 +7,17 @@ const MIN_MOVEMENT_M = 3;
 const MIN_STRAIGHTNESS = 0.9;
 /** The speed of a walker changes little between fixes; position noise changes it far more. */
 const MAX_CLEAN_SPEED_CHANGE = 0.02;
-const MIN_CLEAN_SAMPLE_COUNT = 3;
+const MIN_SAMPLE_COUNT = 3;
 /** A speed over this span is longer than fix-to-fix jitter and shorter than a drift burst. */
 const SPEED_SPAN_MS = 5000;
 const UPPER_QUARTILE = 0.75;
+
+interface Segment {
+  from: RouteFix;
+  to: RouteFix;
+  lengthM: number;
+  speed: number;
+}
 
 /**
  * Returns the path of `fixes` without jitter: a fix counts only once it is farther from the last
@@ -30,26 +37,32 @@ export function isStraightTrack(fixes: readonly RouteFix[], pathM: number): bool
   return pathM > 0 && measureDisplacementM(fixes) >= MIN_STRAIGHTNESS * pathM;
 }
 
+/** Tells whether the heading persists from fix to fix, which jitter prevents. */
+export function isSmoothTrack(fixes: readonly RouteFix[]): boolean {
+  const straightnesses = pairSegments(fixes).map(
+    ([a, b]) => measureHaversineM(a.from, b.to) / (a.lengthM + b.lengthM),
+  );
+  return (
+    straightnesses.length >= MIN_SAMPLE_COUNT && computeMedian(straightnesses) >= MIN_STRAIGHTNESS
+  );
+}
+
 /**
  * Tells whether speed and heading are steady from fix to fix. Both jitter and cut corners make
  * them vary, so a clean track needs no correction. Medians ignore real corners and stops.
  */
 export function isCleanTrack(fixes: readonly RouteFix[]): boolean {
-  const segments = pairConsecutive(fixes)
-    .map(([from, to]) => {
-      const lengthM = measureHaversineM(from, to);
-      return { from, to, lengthM, speed: lengthM / (to.timestampMs - from.timestampMs) };
-    })
-    .filter((segment) => segment.lengthM > 0);
-  const pairs = pairConsecutive(segments);
-  if (pairs.length < MIN_CLEAN_SAMPLE_COUNT) return false;
+  const speedChanges = pairSegments(fixes).map(([a, b]) => Math.abs(b.speed / a.speed - 1));
+  return computeMedian(speedChanges) <= MAX_CLEAN_SPEED_CHANGE && isSmoothTrack(fixes);
+}
 
-  const speedChange = computeMedian(pairs.map(([a, b]) => Math.abs(b.speed / a.speed - 1)));
-  if (speedChange > MAX_CLEAN_SPEED_CHANGE) return false;
-  const straightness = computeMedian(
-    pairs.map(([a, b]) => measureHaversineM(a.from, b.to) / (a.lengthM + b.lengthM)),
-  );
-  return straightness >= MIN_STRAIGHTNESS;
+/** Returns each two consecutive segments of `fixes`, without those that have no length. */
+function pairSegments(fixes: readonly RouteFix[]): [Segment, Segment][] {
+  const segments = pairConsecutive(fixes).map(([from, to]) => {
+    const lengthM = measureHaversineM(from, to);
+    return { from, to, lengthM, speed: lengthM / (to.timestampMs - from.timestampMs) };
+  });
+  return pairConsecutive(segments.filter((segment) => segment.lengthM > 0));
 }
 
 /**

@@ -3,6 +3,7 @@ import type { StepTimeline } from './step-timeline';
 import type { Stride } from './stride';
 import {
   isCleanTrack,
+  isSmoothTrack,
   isStraightTrack,
   measureFilteredPathM,
   measureSustainedSpeedMps,
@@ -40,9 +41,9 @@ export function measureWindowM(
   const steps = timeline.estimateSteps(window);
   if (steps !== null && isVehicleTravel(fixes, filteredPathM, steps)) return steps * stride.lengthM;
   if (filteredPathM > 0 && isCleanTrack(fixes)) return measurePathM(fixes);
+  if (steps === null) return measureUncheckedPathM(fixes, filteredPathM) * pathShare;
 
   const pathM = filteredPathM * pathShare;
-  if (steps === null) return pathM;
 
   const stepDistanceM = steps * stride.lengthM;
   const ratio = pathM / stepDistanceM;
@@ -63,6 +64,15 @@ export function sampleStrideM(window: WalkWindow, timeline: StepTimeline): numbe
   if (!isStraightTrack(fixes, measureFilteredPathM(fixes))) return null;
   const strideM = measureDisplacementM(fixes) / steps;
   return strideM >= PLAUSIBLE_STRIDE_M.min && strideM <= PLAUSIBLE_STRIDE_M.max ? strideM : null;
+}
+
+/**
+ * Returns the path when no steps can check it. A smooth track has no jitter to remove, so where
+ * it winds, the filter would only cut its corners.
+ */
+function measureUncheckedPathM(fixes: readonly RouteFix[], filteredPathM: number): number {
+  const isWinding = filteredPathM > 0 && !isStraightTrack(fixes, filteredPathM);
+  return isWinding && isSmoothTrack(fixes) ? measurePathM(fixes) : filteredPathM;
 }
 
 /** Tells whether `fixes` are too fast for a wheelchair, with too few `steps` for a runner. */

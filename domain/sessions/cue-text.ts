@@ -6,10 +6,10 @@ import type { SessionPosition } from './timeline';
 
 const ENCOURAGEMENTS = [
   'Nice and steady.',
-  "You're doing well.",
+  'You’re doing well.',
   'Good rhythm. Keep it going.',
   'Looking strong.',
-  "That's it. Stay relaxed.",
+  'That’s it. Stay relaxed.',
   'Great work. Every step counts.',
   'Keep it up.',
 ] as const;
@@ -63,7 +63,7 @@ function composeFeedback(
 ): string {
   const encouragement = ENCOURAGEMENTS[(checkIndex - 1) % ENCOURAGEMENTS.length];
   if (actual === null) return `${encouragement}`;
-  const report = `You're at ${formatSpokenRate(basis, actual, formatter)}.`;
+  const report = `You’re at ${formatSpokenRate(basis, actual, formatter)}.`;
   if (verdict === 'onPace') return `${encouragement} ${report}`;
   const correction = verdict === 'slow' ? 'Pick up the pace.' : 'Ease off a little.';
   return `${correction} ${report} Aim for ${formatSpokenRate(basis, target, formatter)}.`;

@@ -15,8 +15,8 @@ import type { WalkRecorder } from '../walks/walk-recorder';
 import { isSuspendedWhenLocked, SegmentNotifier } from './segment-notifier';
 import { VoiceCoach } from './voice-coach';
 
-export const FINISH_FAILURE_MESSAGE = "Couldn't save your session. Your phone may be out of space.";
-const LOAD_FAILURE_MESSAGE = "Couldn't start your coach.";
+export const FINISH_FAILURE_MESSAGE = 'Couldn’t save your session. Your phone may be out of space.';
+const LOAD_FAILURE_MESSAGE = 'Couldn’t start your coach.';
 
 /** Replaced after each skip and each change of the profile. */
 interface LoadedSession {

@@ -16,7 +16,7 @@ import { resolveDays } from './resolve-days';
 import { type DayReading, saveLiveSteps, saveReading } from './save-steps';
 
 const SAVE_DELAY_MS = 10 * SECOND_MS;
-export const LOAD_FAILURE_MESSAGE = "Couldn't load your steps.";
+export const LOAD_FAILURE_MESSAGE = 'Couldn’t load your steps.';
 
 interface SavedDay {
   day: Day;

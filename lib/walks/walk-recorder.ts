@@ -218,7 +218,7 @@ export class WalkRecorder implements LongLivedService {
 
   private handleLifecycle(isForeground: boolean): void {
     const catchUp = (): Promise<void> => this.catchUps.runExclusive(() => this.catchUpWalk());
-    if (isForeground) void this.core.failures.attempt(catchUp, "Couldn't update your walk.");
+    if (isForeground) void this.core.failures.attempt(catchUp, 'Couldn’t update your walk.');
     else void this.recording?.enterBackground();
   }
 

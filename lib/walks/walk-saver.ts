@@ -7,7 +7,7 @@ import { replaceStepHistory, upsertWalkLog } from '../database/repositories/walk
 import { findWalk, updateWalk } from '../database/repositories/walks';
 import type { RuntimeCore } from '../runtime/core';
 
-const FAILURE_MESSAGE = "Couldn't save your progress. Your phone may be out of space.";
+const FAILURE_MESSAGE = 'Couldn’t save your progress. Your phone may be out of space.';
 
 /** How much of the log a commit stored. */
 interface SavePosition {

@@ -1,4 +1,6 @@
-import { createFix, expectWithin, START_MS, SyntheticWalk } from './synthetic-walk';
+import { expectWithin } from '@/test/expect-within';
+
+import { createFix, START_MS, SyntheticWalk } from './synthetic-walk';
 
 test.each([
   ['zero steps', true],

@@ -1,6 +1,8 @@
+import { expectWithin } from '@/test/expect-within';
+
 import { measureWalk } from '../measure-walk';
 import { estimateStrideM } from '../stride';
-import { expectWithin, HEIGHT_STRIDE_M, PROFILE, SyntheticWalk } from './synthetic-walk';
+import { HEIGHT_STRIDE_M, PROFILE, SyntheticWalk } from './synthetic-walk';
 
 describe('stride', () => {
   test('is 41.5% of height before any is learned', () => {
@@ -74,6 +76,24 @@ describe('noisy GPS', () => {
     const leg = { durationSec: 120, turnDegreesPerSec: 20, noiseM: 1, accuracyM: 15 };
 
     expect(new SyntheticWalk().travel(leg).finish().distanceM).toBeCloseTo(200 * HEIGHT_STRIDE_M);
+  });
+
+  test('with unknown steps, the corners of a smooth track are not cut', () => {
+    const walk = new SyntheticWalk();
+    for (let second = 0; second < 240; second += 1) {
+      const speedMps = second % 2 === 0 ? 1.1 : 1.4;
+      walk.travel({ durationSec: 1, speedMps, accuracyM: 10, hasLiveSteps: false });
+      if (second % 12 === 11) walk.turn(120);
+    }
+
+    expectWithin(walk.finish().distanceM, 300, 0.01);
+  });
+
+  test('with unknown steps, the jitter of a winding track is still filtered', () => {
+    const leg = { durationSec: 240, turnDegreesPerSec: 4, noiseM: 2, accuracyM: 10 };
+    const walk = new SyntheticWalk().travel({ ...leg, hasLiveSteps: false });
+
+    expectWithin(walk.finish().distanceM, 300, 0.1);
   });
 
   test('a standstill with zero steps adds nothing although jumps exceed the accuracy', () => {

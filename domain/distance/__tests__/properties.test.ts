@@ -1,10 +1,12 @@
 import fc from 'fast-check';
 
+import { expectWithin } from '@/test/expect-within';
+
 import { computeSum, pairConsecutive } from '../../arrays';
 import { measurePathM } from '../geometry';
 import { measureWalk } from '../measure-walk';
 import { computeSplits } from '../splits';
-import { expectWithin, PROFILE, SyntheticWalk } from './synthetic-walk';
+import { PROFILE, SyntheticWalk } from './synthetic-walk';
 
 const RUNS = { numRuns: 20 };
 

@@ -1,5 +1,7 @@
+import { expectWithin } from '@/test/expect-within';
+
 import { computeSplits, measureTimeSplit } from '../splits';
-import { expectWithin, SyntheticWalk } from './synthetic-walk';
+import { SyntheticWalk } from './synthetic-walk';
 
 const ORIGIN = { activeSec: 0, distanceM: 0 };
 const SERIES = [ORIGIN, { activeSec: 900, distanceM: 1500 }, { activeSec: 1700, distanceM: 2500 }];

@@ -1,4 +1,6 @@
-import { expectWithin, SyntheticWalk } from './synthetic-walk';
+import { expectWithin } from '@/test/expect-within';
+
+import { SyntheticWalk } from './synthetic-walk';
 
 describe('pace', () => {
   test('covers the last 60 s only', () => {

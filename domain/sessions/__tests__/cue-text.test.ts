@@ -60,9 +60,9 @@ test('without any measurement the coach only encourages', () => {
 });
 
 test.each([
-  [114, "Nice and steady. You're at 114 steps a minute."],
-  [100, "Pick up the pace. You're at 100 steps a minute. Aim for 114 steps a minute."],
-  [128, "Ease off a little. You're at 128 steps a minute. Aim for 114 steps a minute."],
+  [114, 'Nice and steady. You’re at 114 steps a minute.'],
+  [100, 'Pick up the pace. You’re at 100 steps a minute. Aim for 114 steps a minute.'],
+  [128, 'Ease off a little. You’re at 128 steps a minute. Aim for 114 steps a minute.'],
 ])('without GPS or a learned stride, a cadence of %d is judged', (cadenceSpm, expected) => {
   expect(composePaceCheck({ isPaceGpsBacked: false, paceSecPerKm: 830, cadenceSpm })).toBe(
     expected,

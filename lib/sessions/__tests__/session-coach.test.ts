@@ -58,7 +58,7 @@ describe('voice', () => {
       'Warm-up',
       'Main set',
       'Nice and steady',
-      "You're doing well",
+      'You’re doing well',
       'Good rhythm',
       'Cool-down',
       'Session complete',

@@ -1,3 +1,5 @@
+import { setTimeZone } from '@/test/time-zone';
+
 import { deleteWalk } from '../delete-walk';
 import { createHarness } from './recorder-harness';
 
@@ -55,4 +57,23 @@ test('a walk across midnight is split between its days by active time', async ()
 
   expect((await harness.readDay('2027-01-10')).distanceM).toBeCloseTo(distanceM * 0.25);
   expect((await harness.readDay('2027-01-11')).distanceM).toBeCloseTo(distanceM * 0.75);
+});
+
+test('a walk during which the time zone moves to the next date counts once', async () => {
+  const harness = await createHarness({ now: '2027-01-10T23:20' });
+  await harness.startWalk({ isMapOn: false });
+  await harness.setForeground(false);
+  harness.walkWhileSuspended(10, 100);
+  setTimeZone('Europe/Paris');
+  await harness.setForeground(true);
+  await harness.setForeground(false);
+  harness.walkWhileSuspended(10, 100);
+  await harness.setForeground(true);
+  const walk = await harness.finish();
+
+  const days = [await harness.readDay('2027-01-10'), await harness.readDay('2027-01-11')];
+
+  expect(days[0].steps + days[1].steps).toBe(2000);
+  expect(days[0].distanceM + days[1].distanceM).toBeCloseTo(walk.distanceM);
+  expect(days.map((day) => day.activeMin)).toEqual([11, 9]);
 });

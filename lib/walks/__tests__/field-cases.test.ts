@@ -1,6 +1,7 @@
 import { moveCoordinate, START_COORDINATE } from '@/dev/simulated/move-coordinate';
+import { expectWithin } from '@/test/expect-within';
 
-import { createHarness, expectWithin } from './recorder-harness';
+import { createHarness } from './recorder-harness';
 
 const STEADY_LEG = { speedMps: 1.25, stepsPerMinute: 105 };
 

@@ -1,4 +1,6 @@
-import { createHarness, expectWithin } from './recorder-harness';
+import { expectWithin } from '@/test/expect-within';
+
+import { createHarness } from './recorder-harness';
 
 const HEIGHT_STRIDE_M = 1.7 * 0.415;
 

@@ -65,9 +65,3 @@ export async function createHarness({ runsTimers = false, ...phoneOptions } = {}
   await harness.wait(0);
   return harness;
 }
-
-/** Expects `actual` to be within the fraction `tolerance` of `expected`. */
-export function expectWithin(actual, expected, tolerance) {
-  expect(actual).toBeGreaterThanOrEqual(expected * (1 - tolerance));
-  expect(actual).toBeLessThanOrEqual(expected * (1 + tolerance));
-}

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 
-import { createHarness, expectWithin } from './recorder-harness';
+import { expectWithin } from '@/test/expect-within';
+
+import { createHarness } from './recorder-harness';
 
 describe('after a kill', () => {
   let harness;

@@ -1,4 +1,6 @@
-import { createHarness, expectWithin } from './recorder-harness';
+import { expectWithin } from '@/test/expect-within';
+
+import { createHarness } from './recorder-harness';
 
 const TWO_STEPS_A_SECOND = { stepsPerMinute: 120 };
 

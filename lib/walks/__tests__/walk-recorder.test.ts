@@ -1,4 +1,6 @@
-import { createHarness, expectWithin } from './recorder-harness';
+import { expectWithin } from '@/test/expect-within';
+
+import { createHarness } from './recorder-harness';
 
 let harness;
 
@@ -99,6 +101,20 @@ describe('commands', () => {
 
     expect(walkIds[0]).toBe(walkIds[1]);
     expect(await harness.countRows('walks')).toBe(1);
+  });
+
+  test('Finish while a save and a step history read are in progress loses nothing', async () => {
+    const walkId = await harness.startWalk();
+    await harness.setForeground(false);
+    await harness.walk(30, { stepsPerMinute: 120 });
+    harness.phone.lifecycle.setForeground(true);
+    const mapChange = harness.recorder.setMapOn(false);
+
+    await Promise.all([harness.recorder.finishWalk(), mapChange]);
+    await harness.wait(5);
+
+    const expected = { status: 'finished', durationSec: 30, steps: 60 };
+    expect(await harness.readWalk(walkId)).toMatchObject(expected);
   });
 
   test('a double tap on Finish finishes once', async () => {
