@@ -4,7 +4,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 import { Bar, type PointsArray } from 'victory-native';
 
 import { useAnimatedValue } from '@/components/ui/use-animated-value';
-import { applyOpacity, DURATIONS_MS, OPACITY, type ThemeColors } from '@/lib/theme';
+import { applyOpacity, OPACITY, type ThemeColors } from '@/lib/theme';
 
 import type { PlotArguments } from './chart-frame';
 
@@ -15,7 +15,6 @@ const STUB_HEIGHT = 4;
 const CHECK_MARK = { minBarWidth: 11, maxSize: 11, minBarHeight: 24, topOffset: 13 };
 const BAR_CORNERS = { topLeft: 9, topRight: 9, bottomLeft: 9, bottomRight: 9 };
 const GOAL_DASH_INTERVALS = [4, 5];
-const BAR_ANIMATION = { type: 'timing', duration: DURATIONS_MS.transition } as const;
 
 export interface ChartBar {
   value: number;
@@ -75,7 +74,6 @@ export function BarPlot({ bars, plot, color, colors }: BarPlotProps): ReactEleme
             barWidth={barWidth}
             roundedCorners={BAR_CORNERS}
             color={layer.color}
-            animate={BAR_ANIMATION}
           />
         ))}
         <Path

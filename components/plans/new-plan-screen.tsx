@@ -5,7 +5,6 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/stack-header';
-import { TabHeader } from '@/components/ui/tab-header';
 import { Text } from '@/components/ui/text';
 import { useRuntime } from '@/contexts/runtime-context';
 import type { Plan } from '@/domain/plans/plan';
@@ -55,7 +54,9 @@ function NewPlanForm({ currentPlan }: { currentPlan: Plan | null }): ReactElemen
   );
   return (
     <Screen header={<StackHeader navigation="close" />} footer={footer}>
-      <TabHeader eyebrow={`New plan · Week ${newPlan.weekIndex}`} title="Plan your week" />
+      <Text variant="title" isHeader>
+        {currentPlan ? `Plan week ${newPlan.weekIndex}` : 'Plan your first week'}
+      </Text>
       {!isOnline && <Notice {...OFFLINE_MESSAGE} />}
       <PlanChoiceFields newPlan={newPlan} />
       <ArchiveDialog newPlan={newPlan} />

@@ -1,9 +1,11 @@
+import { clsx } from 'clsx';
 import { type ReactElement, useState } from 'react';
 
 import { PaywallView } from '@/components/purchases/paywall-view';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
+import { useIsLargeText } from '@/components/ui/font-scaling';
 import { Icon } from '@/components/ui/icon';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
@@ -22,6 +24,7 @@ export function PlanPaywallScreen(): ReactElement {
 
 function PlanPaywall({ currentPlan }: { currentPlan: Plan | null }): ReactElement {
   const newPlan = useNewPlan(currentPlan);
+  const isLargeText = useIsLargeText();
   const [isEditing, setIsEditing] = useState(false);
   const planLabel = formatPlanLabel({ ...newPlan.choice, weekIndex: newPlan.weekIndex });
 
@@ -30,10 +33,10 @@ function PlanPaywall({ currentPlan }: { currentPlan: Plan | null }): ReactElemen
       variant="row"
       aria-label={`Change goal or level. Next plan: ${planLabel}`}
       onPress={() => setIsEditing(true)}
-      className="flex-row items-center gap-2"
+      className={clsx('gap-2', !isLargeText && 'flex-row items-center')}
     >
-      <Icon name="calendar-outline" size={18} />
-      <Text variant="small" weight="semibold" className="flex-1">
+      {!isLargeText && <Icon name="calendar-outline" size={18} />}
+      <Text variant="small" weight="semibold" className={clsx(!isLargeText && 'flex-1')}>
         {planLabel}
       </Text>
       <Text variant="small" color="muted">

@@ -66,6 +66,16 @@ test('a session started without location says that the voice needs the screen', 
   expect(screen.getByText(/^Your coach goes quiet when the screen locks/)).toBeOnTheScreen();
 });
 
+test('a session with neither location nor motion access says that it cannot measure', async () => {
+  const { phone } = await openPlans({ locationAccess: 'denied' });
+  phone.stepSensor.state.current = 'denied';
+  await act(() => phone.lifecycle.reopenApp());
+
+  await pressControl('Start day 1');
+
+  expect(screen.getByText('Timer only')).toBeOnTheScreen();
+});
+
 test('starting a session during a run opens the run instead', async () => {
   const app = await openPlans();
   await act(() => app.runtime.walkRecorder.startWalk({ type: 'run' }));

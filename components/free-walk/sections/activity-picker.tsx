@@ -1,8 +1,10 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Columns } from '@/components/ui/columns';
+import { useIsLargeText } from '@/components/ui/font-scaling';
 import { IconBadge } from '@/components/ui/icon-badge';
 import { Text } from '@/components/ui/text';
 import { WALK_LABELS } from '@/components/ui/walk-labels';
@@ -14,6 +16,7 @@ interface ActivityPickerProps {
 }
 
 export function ActivityPicker({ value, onChange }: ActivityPickerProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View role="radiogroup" aria-label="Activity">
       <Columns gap={8}>
@@ -28,7 +31,7 @@ export function ActivityPicker({ value, onChange }: ActivityPickerProps): ReactE
               aria-checked={isSelected}
               isSelected={isSelected}
               onPress={() => onChange(type)}
-              className="items-center gap-1.5"
+              className={clsx('items-center', isLargeText ? 'flex-row gap-gap' : 'gap-1.5')}
             >
               <IconBadge icon={icon} color={isSelected ? 'distance' : undefined} />
               <Text weight="bold">{name}</Text>

@@ -4,6 +4,7 @@ import { PauseButton } from '@/components/active-walk/pause-button';
 import { RouteView } from '@/components/route/route-view';
 import { Button } from '@/components/ui/button';
 import { Columns } from '@/components/ui/columns';
+import { useIsLargeText } from '@/components/ui/font-scaling';
 import { IconButton } from '@/components/ui/icon-button';
 import { WALK_LABELS } from '@/components/ui/walk-labels';
 import { useRuntime } from '@/contexts/runtime-context';
@@ -36,6 +37,8 @@ export function RecordingView({ type, onMinimize }: RecordingViewProps): ReactEl
   const { name, noun } = WALK_LABELS[type];
   const isMapOn = gpsStatus !== 'off';
   const isRouteVisible = isMapOn && hasRoute;
+  // In large text the chip would cover the message that it repeats.
+  const hasGpsChip = !useIsLargeText() || isRouteVisible;
 
   return (
     <>
@@ -55,7 +58,7 @@ export function RecordingView({ type, onMinimize }: RecordingViewProps): ReactEl
               variant="floating"
               onPress={onMinimize}
             />
-            <GpsChip status={gpsStatus} />
+            {hasGpsChip && <GpsChip status={gpsStatus} />}
             <MapToggle isMapOn={isMapOn} onChange={setMapOn.run} />
           </>
         }

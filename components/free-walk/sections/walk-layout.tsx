@@ -2,11 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsLargeText } from '@/components/ui/font-scaling';
 import { useBottomPadding } from '@/components/ui/use-bottom-padding';
 import type { MapInsets } from '@/lib/device/map/route-map-props';
 import { RADII, SPACING } from '@/lib/theme';
 
-const MIN_MAP_HEIGHT = 112;
+/** A message in large text needs more of the map's area. */
+const MIN_MAP_HEIGHTS = { regular: 112, largeText: 190 };
 
 interface WalkLayoutProps {
   /** Fills the top of the screen, behind the controls. */
@@ -27,6 +29,7 @@ export function WalkLayout({
 }: WalkLayoutProps): ReactElement {
   const controlsTop = Math.max(useSafeAreaInsets().top + 4, SPACING.gap);
   const bottomPadding = useBottomPadding();
+  const minMapHeight = useIsLargeText() ? MIN_MAP_HEIGHTS.largeText : MIN_MAP_HEIGHTS.regular;
   const insets = { top: controlsTop + SPACING.touch, bottom: RADII.card };
   return (
     <View className="flex-1 bg-background">
@@ -34,7 +37,7 @@ export function WalkLayout({
       <View
         className="flex-1"
         style={{
-          minHeight: insets.top + MIN_MAP_HEIGHT + insets.bottom,
+          minHeight: insets.top + minMapHeight + insets.bottom,
           marginBottom: -insets.bottom,
         }}
       >

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { InfoCard } from '@/components/ui/info-card';
 import { useFormatStart } from '@/components/walk-history/use-format-start';
 import type { PlanDay } from '@/domain/plans/plan';
-import { getAveragePace } from '@/domain/walk-history/walk-figures';
+import { formatDurationAndPace } from '@/domain/walk-history/walk-text';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useFormatter } from '@/hooks/use-formatter';
 import { findWalk } from '@/lib/database/repositories/walks';
@@ -37,7 +37,7 @@ function WalkResultCard({ walkId }: { walkId: string }): ReactElement | null {
       color="success"
       eyebrow={formatStart(walk.startedAtMs)}
       title={`You walked ${formatter.formatMetric('distance', walk.distanceM)}`}
-      caption={`${formatter.formatTimer(walk.durationSec)} · ${formatter.formatPace(getAveragePace(walk))}`}
+      caption={formatDurationAndPace(walk, formatter)}
     />
   );
 }

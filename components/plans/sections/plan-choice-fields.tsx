@@ -72,7 +72,7 @@ function LevelCard({ newPlan }: { newPlan: NewPlanState }): ReactElement {
         value={choice.level}
         onChange={(level) => setChoice({ ...choice, level })}
       />
-      <View className="min-h-16 flex-row items-center gap-gap">
+      <View className="flex-row items-center gap-gap">
         <View accessible aria-live="polite" className="flex-1">
           <Text weight="bold">{LEVEL_LABELS[choice.level]}</Text>
           <Text variant="small" color="muted">

@@ -2,11 +2,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
+import { GPS_MESSAGES } from '@/components/active-walk/gps-messages';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { Figure } from '@/components/ui/figure';
 import { useIsLargeText } from '@/components/ui/font-scaling';
 import { Text } from '@/components/ui/text';
+import { useProfile } from '@/contexts/profile-context';
 import { formatSpokenRate } from '@/domain/sessions/cue-text';
 import { getDeviation, rateEffort } from '@/domain/sessions/effort';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -15,6 +17,8 @@ import type { RecorderState } from '@/lib/walks/recorder-state';
 
 import { EFFORT_LABELS } from '../effort-labels';
 import { PaceBand } from './pace-band';
+
+const UNMEASURABLE_LABEL = { advice: 'Timer only', icon: 'timer-outline', color: 'muted' } as const;
 
 /** Shows the figure that the voice coach judges: the pace, or else the cadence, of the last 60 s. */
 export function PaceCard({
@@ -25,13 +29,18 @@ export function PaceCard({
   const formatter = useFormatter();
   const isLargeText = useIsLargeText();
   const isPaused = useWalkRecorder(({ walk }) => walk?.status === 'paused');
+  const hasNoGps = useWalkRecorder(
+    ({ walk }) => GPS_MESSAGES[walk?.gpsStatus ?? 'off'].isEstimated,
+  );
+  const hasMotionAccess = useProfile().motionPermission === 'granted';
   const effort = useWalkRecorder(
     useShallow(({ walk }: RecorderState) => walk && rateEffort(walk, targetPaceSecPerKm)),
   );
   if (!effort) return null;
 
   const { basis, actual, target, verdict } = effort;
-  const { advice, icon, color } = EFFORT_LABELS[verdict];
+  const { advice, icon, color } =
+    hasNoGps && !hasMotionAccess ? UNMEASURABLE_LABEL : EFFORT_LABELS[verdict];
   const isPace = basis === 'pace';
   const title = isPace ? 'Your pace' : 'Your rhythm';
   const parts = isPace

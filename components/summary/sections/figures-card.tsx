@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/card';
+import { useIsLargeText } from '@/components/ui/font-scaling';
 import { Stat, StatRow } from '@/components/ui/stat';
 import { useIsNarrowWindow } from '@/components/ui/use-is-narrow-window';
 import { getAverageCadence, getAveragePace } from '@/domain/walk-history/walk-figures';
@@ -10,7 +11,10 @@ import type { Walk } from '@/lib/database/repositories/walks';
 export function FiguresCard({ walk }: { walk: Walk }): ReactElement {
   const formatter = useFormatter();
   const pace = formatter.formatPaceParts(getAveragePace(walk));
-  const cadenceLabel = useIsNarrowWindow() ? 'Steps/min' : 'Steps a minute';
+  const isNarrowWindow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
+  // Large text wraps anyway, and "Steps/min" has no space at which to wrap.
+  const cadenceLabel = isNarrowWindow && !isLargeText ? 'Steps/min' : 'Steps a minute';
   return (
     <Card>
       <StatRow align="start">

@@ -11,7 +11,10 @@ import type { Walk } from '@/lib/database/repositories/walks';
 export function NoRouteCard({ walk }: { walk: Walk }): ReactElement {
   const { noun, icon } = WALK_LABELS[walk.type];
   return (
-    <View accessible className="items-center gap-1 overflow-hidden rounded-card p-6">
+    <View
+      accessible
+      className="grow items-center justify-center gap-1 overflow-hidden rounded-card p-6"
+    >
       <DotGrid />
       <IconBadge icon={icon} color="distance" size={56} />
       <Text weight="bold" className="mt-2 text-center">

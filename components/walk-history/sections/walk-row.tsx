@@ -9,7 +9,7 @@ import { useIsLargeText } from '@/components/ui/font-scaling';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { WALK_LABELS } from '@/components/ui/walk-labels';
-import { getAveragePace } from '@/domain/walk-history/walk-figures';
+import { formatDurationAndPace } from '@/domain/walk-history/walk-text';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { HistoryWalk } from '@/lib/database/repositories/walk-history';
 
@@ -43,7 +43,7 @@ export function WalkRow({ walk }: { walk: HistoryWalk }): ReactElement {
         </View>
         <Figure {...formatter.formatMetricParts('distance', walk.distanceM)} />
         <Text variant="caption" color="muted">
-          {`${formatter.formatTimer(walk.durationSec)} · ${formatter.formatPace(getAveragePace(walk))}`}
+          {formatDurationAndPace(walk, formatter)}
         </Text>
       </View>
     </Card>
