@@ -26,6 +26,7 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {
