@@ -7,7 +7,7 @@ import { useServices } from '@/contexts/runtime-context';
 import { describeGoal } from '@/domain/format/describe-goal';
 import { createFormatter } from '@/domain/format/formatter';
 import { getFieldUnit } from '@/domain/input/fields';
-import { getAdjacentGoal, type GoalField,METRIC_BY_GOAL_FIELD } from '@/domain/input/goal-fields';
+import { getAdjacentGoal, type GoalField, METRIC_BY_GOAL_FIELD } from '@/domain/input/goal-fields';
 import { INPUT_LIMITS } from '@/domain/input/limits';
 import type { UnitSystem } from '@/domain/locale';
 import type { BodyMeasurements } from '@/domain/profile';

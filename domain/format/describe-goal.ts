@@ -1,6 +1,6 @@
 import { computeDayTotals } from '@/domain/activity/day-totals';
 import type { Formatter } from '@/domain/format/formatter';
-import { type GoalField,METRIC_BY_GOAL_FIELD } from '@/domain/input/goal-fields';
+import { type GoalField, METRIC_BY_GOAL_FIELD } from '@/domain/input/goal-fields';
 import type { BodyMeasurements } from '@/domain/profile';
 import { listQuickAddAmountsMl, toDisplayValue } from '@/domain/units/conversions';
 

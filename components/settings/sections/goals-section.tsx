@@ -4,7 +4,7 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { METRIC_STYLES } from '@/components/ui/metric-styles';
 import { useProfile } from '@/contexts/profile-context';
-import { GOAL_FIELDS, type GoalField,METRIC_BY_GOAL_FIELD } from '@/domain/input/goal-fields';
+import { GOAL_FIELDS, type GoalField, METRIC_BY_GOAL_FIELD } from '@/domain/input/goal-fields';
 import { useEditor } from '@/hooks/use-editor';
 import { useFormatter } from '@/hooks/use-formatter';
 
