@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 
-import { countDaysBetween } from '../date-keys';
 import { computeSum } from '../arrays';
+import { countDaysBetween } from '../date-keys';
 import type { UnitSystem } from '../locale';
 import { type DateKey, getOverlapMs } from '../time';
 import { isGoalMet } from '../units/conversions';

@@ -1,5 +1,5 @@
-import type { DatedWeight } from '../body/weight-entry';
 import { computeSum } from '../arrays';
+import type { DatedWeight } from '../body/weight-entry';
 
 export interface WeightSummary {
   averageKg: number;

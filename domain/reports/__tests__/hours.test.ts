@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { computeDayTotals } from '@/domain/activity/day-totals';
-import { getLocalDayRange } from '@/domain/date-keys';
 import { computeSum } from '@/domain/arrays';
+import { getLocalDayRange } from '@/domain/date-keys';
 import { HOUR_MS } from '@/domain/time';
 import { setTimeZone } from '@/test/time-zone';
 
