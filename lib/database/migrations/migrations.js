@@ -9,5 +9,3 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // revision a3c86c56
-// revision 358efc75
