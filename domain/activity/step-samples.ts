@@ -1,3 +1,4 @@
+import { computeSum } from '../arrays';
 import { HOUR_MS, type TimeRange } from '../time';
 
 /** Steps that belong to the hour and the day of `startMs`. */
@@ -11,7 +12,7 @@ export function selectSamples(samples: readonly StepSample[], range: TimeRange):
 }
 
 export function sumSteps(samples: readonly StepSample[]): number {
-  return samples.reduce((total, sample) => total + sample.steps, 0);
+  return computeSum(samples.map((sample) => sample.steps));
 }
 
 /** Maps the start of each hour of `day`, counted from the day's start, to its steps. */

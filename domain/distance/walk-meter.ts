@@ -1,3 +1,4 @@
+import { computeSum } from '../arrays';
 import type { TimeRange } from '../time';
 import { FixFilter } from './fix-filter';
 import { measureRecentPace, PACE_WINDOW_MS, type RecentPace, UNKNOWN_PACE } from './recent-pace';
@@ -146,9 +147,8 @@ export class WalkMeter {
   }
 
   private measureOpenWindowsM(nowMs: number): number {
-    return this.splitter
-      .getOpenWindows(nowMs)
-      .reduce((sumM, window) => sumM + measureWindowM(window, this.timeline, this.stride), 0);
+    const windows = this.splitter.getOpenWindows(nowMs);
+    return computeSum(windows.map((window) => measureWindowM(window, this.timeline, this.stride)));
   }
 
   private getMeasuredDistanceM(): number {

@@ -1,3 +1,4 @@
+import { computeSum } from '../arrays';
 import type { NumberFormatter } from '../format/number-formatter';
 import { GOAL_LABELS } from './labels';
 import { type Plan, PLAN_DAY_COUNT } from './plan';
@@ -96,5 +97,5 @@ function getWeeklyMinutes(plan: Plan): number {
 }
 
 function sumMainPaces(plan: Plan): number {
-  return plan.days.reduce((total, day) => total + getMainSegment(day).targetPaceSecPerKm, 0);
+  return computeSum(plan.days.map((day) => getMainSegment(day).targetPaceSecPerKm));
 }

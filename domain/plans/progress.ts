@@ -1,3 +1,4 @@
+import { computeSum } from '../arrays';
 import type { PlanDay, PlanDayStatus, PlanStatus, Segment } from './plan';
 
 export function derivePlanStatus(
@@ -13,7 +14,7 @@ export function countDays(days: readonly Pick<PlanDay, 'status'>[], status: Plan
 }
 
 export function sumDurationSec(segments: readonly { durationSec: number }[]): number {
-  return segments.reduce((totalSec, segment) => totalSec + segment.durationSec, 0);
+  return computeSum(segments.map((segment) => segment.durationSec));
 }
 
 /** Returns the first pending day, which is the next session to walk. */
@@ -29,8 +30,7 @@ export function getMainSegment(day: PlanDay): Segment {
 
 /** Returns the distance of walking every segment at its target pace. */
 export function sumTargetDistanceM(segments: readonly Segment[]): number {
-  return segments.reduce(
-    (totalM, segment) => totalM + (1000 * segment.durationSec) / segment.targetPaceSecPerKm,
-    0,
+  return computeSum(
+    segments.map((segment) => (1000 * segment.durationSec) / segment.targetPaceSecPerKm),
   );
 }

@@ -1,3 +1,4 @@
+import { computeSum } from '../arrays';
 import type { PlanLevel } from './plan';
 
 export const SUGGESTION_DAY_COUNT = 30;
@@ -18,8 +19,7 @@ export interface LevelSuggestion {
 export function suggestLevel(dailySteps: readonly number[]): LevelSuggestion | null {
   const recordedSteps = dailySteps.filter((steps) => steps > 0);
   if (recordedSteps.length < MIN_RECORDED_DAY_COUNT) return null;
-  const totalSteps = recordedSteps.reduce((total, steps) => total + steps, 0);
-  const averageSteps = Math.round(totalSteps / recordedSteps.length);
+  const averageSteps = Math.round(computeSum(recordedSteps) / recordedSteps.length);
   const level = LEVELS_BY_MIN_STEPS.find(({ minSteps }) => averageSteps >= minSteps)?.level ?? 1;
   return { level, averageSteps };
 }

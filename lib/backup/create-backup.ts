@@ -1,3 +1,4 @@
+import { computeSum } from '@/domain/arrays';
 import { type BackupSummary, MAX_BLOCK_ROW_COUNT } from '@/domain/backup/backup-format';
 import { BackupWriter } from '@/domain/backup/backup-writer';
 import { toDateKey } from '@/domain/date-keys';
@@ -48,7 +49,7 @@ async function writeBackup(
   control: TaskControl,
 ): Promise<void> {
   const writer = new BackupWriter();
-  const totalRowCount = Object.values(summary.rowCounts).reduce((sum, count) => sum + count, 0);
+  const totalRowCount = computeSum(Object.values(summary.rowCounts));
   let writtenRowCount = 0;
   await file.append(writer.writeHeader(summary));
   for (const table of BACKUP_TABLES) {
