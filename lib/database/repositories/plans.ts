@@ -10,7 +10,7 @@ import { walks } from '../schema/walks';
 export const PLAN_TABLES = [plans, planDays, segments];
 
 export async function findPlanDay(session: Session, planDayId: string): Promise<PlanDay | null> {
-  const [day] = await listDays(session, eq(planDays.id, planDayId));
+  const [day] = await listPlanDays(session, eq(planDays.id, planDayId));
   return day ?? null;
 }
 
@@ -71,10 +71,10 @@ export async function insertPlan(session: Session, { days, ...plan }: Plan): Pro
 
 async function findPlan(session: Session, condition: SQL): Promise<Plan | null> {
   const plan = await session.select().from(plans).where(condition).get();
-  return plan ? { ...plan, days: await listDays(session, eq(planDays.planId, plan.id)) } : null;
+  return plan ? { ...plan, days: await listPlanDays(session, eq(planDays.planId, plan.id)) } : null;
 }
 
-async function listDays(session: Session, condition: SQL): Promise<PlanDay[]> {
+async function listPlanDays(session: Session, condition: SQL): Promise<PlanDay[]> {
   const days = await session.select().from(planDays).where(condition).orderBy(planDays.dayNumber);
   const dayIds = days.map((day) => day.id);
   const daySegments = await session

@@ -29,13 +29,13 @@ beforeAll(async () => {
 beforeEach(() => setTimeZone(FINAL_TIME_ZONE));
 afterAll(() => app.runtime.stop());
 
-function read(operation) {
+function readDatabase(operation) {
   return app.runtime.database.read(operation);
 }
 
 function readPeriod(metric, kind, date = TODAY) {
   const period = getPeriod(kind, date, MONDAY);
-  return read((session) => readReport(session, { metric, period, today: TODAY }));
+  return readDatabase((session) => readReport(session, { metric, period, today: TODAY }));
 }
 
 /** Returns the Month report's value for each of `DATES`. */
@@ -86,13 +86,13 @@ test("Home and the widget have the Day report's figures", async () => {
   const expected = { date: TODAY, steps, distanceM, kcal };
 
   expect(app.runtime.stepTracker.store.getState().today).toMatchObject(expected);
-  expect(await read((session) => takeSnapshot(session, app.phone.clock.now()))).toMatchObject(
-    expected,
-  );
+  expect(
+    await readDatabase((session) => takeSnapshot(session, app.phone.clock.now())),
+  ).toMatchObject(expected);
 });
 
 test("the lifetime totals are the Year report's", async () => {
-  expect(await read(findLifetimeTotals)).toMatchObject({
+  expect(await readDatabase(findLifetimeTotals)).toMatchObject({
     firstDate: DATES[0],
     steps: sumValues((await readPeriod('steps', 'year')).days),
     distanceM: expect.closeTo(sumValues((await readPeriod('distance', 'year')).days)),
@@ -105,7 +105,7 @@ test('the personal bests agree with Reports and the walks CSV', async () => {
   );
   const walkDistancesMi = (await readCsv('walks')).map((walk) => walk['Distance (mi)']);
 
-  const { bestDay, bestWeek, longestWalk } = await read((session) =>
+  const { bestDay, bestWeek, longestWalk } = await readDatabase((session) =>
     getPersonalBests(session, MONDAY),
   );
 
@@ -122,7 +122,7 @@ test('the streak counts the last days that met their own goal in the days CSV', 
     ...Array(9).fill(8000),
     ...Array(5).fill(9000),
   ]);
-  expect(await read((session) => getCurrentStreak(session, TODAY))).toBe(
+  expect(await readDatabase((session) => getCurrentStreak(session, TODAY))).toBe(
     days.length - 1 - lastMissIndex,
   );
 });
@@ -147,7 +147,7 @@ test('the water and weight CSV files have the values that were typed', async () 
 });
 
 test('the second plan follows from the first and costs the video credit', async () => {
-  const [first, second] = await read(async (session) => [
+  const [first, second] = await readDatabase(async (session) => [
     await findPlanByWeek(session, 1),
     await findPlanByWeek(session, 2),
   ]);

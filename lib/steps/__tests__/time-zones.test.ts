@@ -8,7 +8,7 @@ async function startInZone(timeZone, now) {
   return StepScenario.start({ now });
 }
 
-async function travel(app, timeZone) {
+async function changeTimeZone(app, timeZone) {
   setTimeZone(timeZone);
   await app.reopen();
   await app.advanceTime(MINUTE_MS);
@@ -43,7 +43,7 @@ test('midnight opens a new day while paused', async () => {
 test('eastward travel past midnight does not repeat the overlapping hours', async () => {
   const app = await startInZone('Europe/London', '2027-01-10T22:00');
   await app.walk(1000);
-  await travel(app, 'Asia/Dubai');
+  await changeTimeZone(app, 'Asia/Dubai');
   await app.walk(30);
   await app.reopen();
   expect(await app.getStepsByDate()).toEqual({ '2027-01-10': 1000, '2027-01-11': 30 });
@@ -63,7 +63,7 @@ test('westward travel with the app closed extends the day', async () => {
 test('crossing the date line to an earlier date continues the open day', async () => {
   const app = await startInZone('Asia/Tokyo', '2027-01-11T10:00');
   await app.walk(1000);
-  await travel(app, 'Pacific/Honolulu');
+  await changeTimeZone(app, 'Pacific/Honolulu');
   await app.walk(200);
   expect(app.today).toMatchObject({ date: '2027-01-11', steps: 1200 });
   expect(app.today.endMs).toBe(new Date('2027-01-12T00:00').getTime());
@@ -72,7 +72,7 @@ test('crossing the date line to an earlier date continues the open day', async (
 test('crossing the date line can skip a date', async () => {
   const app = await startInZone('Pacific/Pago_Pago', '2027-01-10T23:20');
   await app.walk(1000);
-  await travel(app, 'Pacific/Kiritimati');
+  await changeTimeZone(app, 'Pacific/Kiritimati');
   await app.walk(200);
   await app.reopen();
   expect(await app.getStepsByDate()).toEqual({ '2027-01-10': 1000, '2027-01-12': 200 });
